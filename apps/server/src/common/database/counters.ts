@@ -1,0 +1,16 @@
+import type { WriteContext } from "../context";
+
+/** `Q-0001`, `Q-0002` and so on. The count rolls back with the transaction, so it has no gaps. */
+export async function nextDocumentNumber({ db, caller }: WriteContext, prefix: "Q" | "INV"): Promise<string> {
+  const { value } = await db
+    .insertInto("counters")
+    .values({ businessId: caller.businessId, name: prefix, value: 1 })
+    .onConflict((conflict) =>
+      conflict
+        .columns(["businessId", "name"])
+        .doUpdateSet((row) => ({ value: row("counters.value", "+", 1) })),
+    )
+    .returning("value")
+    .executeTakeFirstOrThrow();
+  return `${prefix}-${String(value).padStart(4, "0")}`;
+}

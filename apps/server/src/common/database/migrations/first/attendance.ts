@@ -1,0 +1,19 @@
+import { optional, optionalRef, ref, text, type SchemaBuilder } from "../schemaBuilder";
+
+export async function createAttendance(schema: SchemaBuilder): Promise<void> {
+  await schema.table(
+    "attendance",
+    {
+      businessId: ref("businesses"),
+      userId: ref("users"),
+      date: text,
+      checkIn: optional(text),
+      checkOut: optional(text),
+      status: text,
+      editedBy: optionalRef("users"),
+      editReason: optional(text),
+    },
+    ["userId", "date"],
+  );
+  await schema.index("attendance", ["businessId", "date"]);
+}

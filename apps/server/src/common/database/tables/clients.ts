@@ -1,0 +1,19 @@
+import type { Bit } from "../columns";
+
+export interface ClientsTables {
+  clients: {
+    id: string;
+    businessId: string;
+    name: string;
+    phone: string;
+    address: string;
+    notes: string;
+    leadStatus: "new" | "contacted" | "quoted" | "won" | "lost";
+    source: string;
+    createdBy: string;
+    createdAt: string;
+    archived: Bit;
+    sortName: string;
+    search: string;
+  };
+}

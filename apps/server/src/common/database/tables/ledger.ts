@@ -1,0 +1,15 @@
+import type { Bit } from "../columns";
+
+export interface LedgerTables {
+  ledgerEntries: {
+    id: string;
+    businessId: string;
+    kind: "income" | "expense";
+    amount: number;
+    category: string;
+    date: string;
+    refId: string | null;
+    note: string;
+    archived: Bit;
+  };
+}

@@ -1,0 +1,41 @@
+import type { Bit } from "../columns";
+
+export interface StockTables {
+  stockItems: {
+    id: string;
+    businessId: string;
+    name: string;
+    sku: string;
+    skuKey: string | null;
+    category: "door" | "window" | "material" | "other";
+    unit: string;
+    qty: number;
+    reorderLevel: number;
+    cost: number;
+    price: number;
+    archived: Bit;
+    sortName: string;
+    search: string;
+  };
+  stockMoves: {
+    id: string;
+    businessId: string;
+    itemId: string;
+    type: "in" | "out" | "adjust";
+    qty: number;
+    difference: number;
+    qtyAfter: number;
+    reason: string;
+    projectId: string | null;
+    userId: string;
+    opening: Bit;
+    at: string;
+    receivedAt: string;
+  };
+  projectMaterials: {
+    projectId: string;
+    itemId: string;
+    planned: number;
+    issued: number;
+  };
+}

@@ -1,0 +1,2 @@
+export { endInviteCode, issueInviteCode, issueResetCode } from "./codes";
+export { findUserByEmail, toUser } from "./users";

@@ -1,0 +1,1 @@
+export { alertOwners, alertUser, forgetOwnerAlerts } from "./service";

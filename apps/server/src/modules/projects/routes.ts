@@ -1,0 +1,3 @@
+import type { Router } from "../../common/http/router";
+
+export function projectsRoutes(_router: Router): void {}

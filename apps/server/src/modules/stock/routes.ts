@@ -1,0 +1,3 @@
+import type { Router } from "../../common/http/router";
+
+export function stockRoutes(_router: Router): void {}
