@@ -1,0 +1,4 @@
+export * from "./lines";
+export * from "./schemas";
+export * from "./status";
+export * from "./totals";
