@@ -1,0 +1,61 @@
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { column, radius, space, themedStyles } from "../theme";
+import { IconButton } from "./Buttons";
+import { Col, Row } from "./Layout";
+import { Txt } from "./Txt";
+
+interface Props {
+  title: string;
+  onClose(): void;
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+/** A bottom sheet. It shows for as long as it is mounted. */
+export function Sheet({ title, onClose, footer, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+      aria-label={title}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+        <View style={[styles.sheet, { paddingBottom: bottom + space.md }]}>
+          <Row between style={styles.heading}>
+            <Txt type="heading" role="heading">
+              {title}
+            </Txt>
+            <IconButton icon="close" label={t("common.close")} onPress={onClose} />
+          </Row>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.part}>
+            {children}
+          </ScrollView>
+          {footer ? <Col style={styles.part}>{footer}</Col> : null}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  scrim: { flex: 1, justifyContent: "flex-end", backgroundColor: colors.scrim },
+  sheet: {
+    ...column,
+    maxHeight: "90%",
+    backgroundColor: colors.card,
+    borderTopLeftRadius: radius.lg,
+    borderTopRightRadius: radius.lg,
+  },
+  heading: { paddingLeft: space.page, paddingRight: space.sm, paddingTop: space.md },
+  part: { paddingHorizontal: space.page, paddingVertical: space.sm, gap: space.md },
+}));

@@ -1,0 +1,15 @@
+export { ActionButton, IconButton, type Action } from "./Buttons";
+export { Card, FactRow, IconDisc, Notice, Section, Tag } from "./Cards";
+export { Chip, Chips, UnderlinedTabs, type Choice } from "./Choices";
+export { Icon, type IconName } from "./Icon";
+export { Col, Row } from "./Layout";
+export { ListPage } from "./ListPage";
+export { goBack, Page } from "./Page";
+export { ask } from "./Questions";
+export { Ring } from "./Ring";
+export { SearchBox } from "./SearchBox";
+export { Sheet } from "./Sheet";
+export { Empty, Loaded, NotLoaded } from "./States";
+export { showToast } from "./Toasts";
+export { Touchable } from "./Touchable";
+export { Txt } from "./Txt";

@@ -1,0 +1,92 @@
+import type { ReactElement, ReactNode } from "react";
+import { useController, useFormState, type Control, type FieldPath, type FieldValues } from "react-hook-form";
+import { Notice } from "../components/Cards";
+import { Chips, type Choice } from "../components/Choices";
+import { DateInput } from "../platform/DateInput";
+import { FieldFrame, type FrameProps } from "./FieldFrame";
+import { NumberBox, TextBox, type NumberBoxProps, type TextBoxProps } from "./inputs";
+
+interface Bound<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+}
+
+type BoxProps = Omit<TextBoxProps, "value" | "defaultValue">;
+
+export function TextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: Bound<Values, Output> & BoxProps): ReactElement {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <TextBox
+      ref={ref}
+      value={value ?? ""}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+      {...props}
+    />
+  );
+}
+
+export function NumberField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: Bound<Values, Output> & BoxProps & Pick<NumberBoxProps, "whenEmpty">): ReactElement {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <NumberBox
+      ref={ref}
+      value={value}
+      onChange={onChange}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+      {...props}
+    />
+  );
+}
+
+export function DateField<Values extends FieldValues, Output>({
+  control,
+  name,
+  mode = "date",
+  ...frame
+}: Bound<Values, Output> & FrameProps & { mode?: "date" | "time" }): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <FieldFrame {...frame} error={fieldState.error?.message}>
+      <DateInput label={frame.label} mode={mode} value={field.value ?? ""} onChange={field.onChange} />
+    </FieldFrame>
+  );
+}
+
+export function ChoiceField<Values extends FieldValues, Output>({
+  control,
+  name,
+  options,
+  ...frame
+}: Bound<Values, Output> & FrameProps & { options: readonly Choice<unknown>[] }): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <FieldFrame {...frame} error={fieldState.error?.message}>
+      <Chips<unknown> wrap options={options} value={field.value} onChange={field.onChange} />
+    </FieldFrame>
+  );
+}
+
+/** A refusal that belongs to no field. */
+export function FormProblem<Values extends FieldValues, Output>({
+  control,
+}: Pick<Bound<Values, Output>, "control">): ReactNode {
+  const message = useFormState({ control }).errors.root?.message;
+  return message ? <Notice tone="danger" text={message} /> : null;
+}

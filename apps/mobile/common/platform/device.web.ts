@@ -1,0 +1,10 @@
+export const DEFAULT_SERVER: string = process.env.EXPO_PUBLIC_SERVER_URL ?? location.origin;
+
+export function feelTap(): void {}
+
+/** Has the browser ask before the page is closed or reloaded, until the returned function is called. */
+export function askBeforeClosing(): () => void {
+  const ask = (event: Event): void => event.preventDefault();
+  window.addEventListener("beforeunload", ask);
+  return () => window.removeEventListener("beforeunload", ask);
+}
