@@ -14,6 +14,7 @@ export interface StockTables {
     cost: number;
     price: number;
     archived: Bit;
+    /** The category's place, then the folded name: the list's order. */
     sortName: string;
     search: string;
   };

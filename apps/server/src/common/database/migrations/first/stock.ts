@@ -18,6 +18,7 @@ export async function createStock(schema: SchemaBuilder): Promise<void> {
     search: text,
   });
   await schema.index("stockItems", ["businessId", "skuKey"], { unique: true });
+  await schema.index("stockItems", ["businessId", "archived", "sortName", "id"]);
   await schema.table("stockMoves", {
     id: key,
     businessId: ref("businesses"),
@@ -34,6 +35,7 @@ export async function createStock(schema: SchemaBuilder): Promise<void> {
     receivedAt: text,
   });
   await schema.index("stockMoves", ["itemId", "id"]);
+  await schema.index("stockMoves", ["itemId", "type", "at"]);
   await schema.index("stockMoves", ["businessId", "id"]);
   await schema.index("stockMoves", ["projectId"]);
   await schema.table(

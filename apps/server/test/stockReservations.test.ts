@@ -1,0 +1,125 @@
+import fc from "fast-check";
+import { describe, expect, it } from "vitest";
+import { aServer, aWorkshop } from "./support/server";
+import { aJobNeeding, anItem, levelsOf, lowStockAlerts, moveStock } from "./support/stock";
+
+describe("reservations", () => {
+  it("serves completed projects first, then the soonest due", async () => {
+    const { owner } = await aWorkshop();
+    const item = await anItem(owner, { qty: 5, reorderLevel: 1.5 });
+    const late = await aJobNeeding(
+      owner,
+      [
+        [item, 1],
+        [item, 3],
+      ],
+      { dueDate: "2027-02-01" },
+    );
+    const soon = await aJobNeeding(owner, [[item, 3]]);
+    expect(await levelsOf(owner, item)).toMatchObject({
+      qty: 5,
+      reserved: 7,
+      free: -2,
+      toBuy: 4,
+      low: false,
+    });
+    expect((await owner.get("/stock-items?short=true")).items).toMatchObject([{ reserved: 7 }]);
+    expect(await late.materials()).toMatchObject([{ planned: 4, short: 2 }]);
+    await late.setProgress(100);
+    expect(await soon.materials()).toMatchObject([{ planned: 3, short: 2 }]);
+    expect(await owner.send("PATCH", `/stock-items/${item.id}`, { archived: true })).toBeRefused(/reserved/);
+    await owner.patch(soon.path, { status: "cancelled" });
+    expect((await levelsOf(owner, item)).free).toBe(1);
+  });
+
+  it("follows issues, returns and a count that a project explains", async () => {
+    const { owner } = await aWorkshop();
+    const item = await anItem(owner, { qty: 10 });
+    const job = await aJobNeeding(owner, [[item, 4]]);
+    const forJob = { projectId: job.id };
+    await moveStock(owner, item, "out", 3, forJob);
+    expect(await moveStock(owner, item, "in", 4, forJob)).toBeRefused("Only 3 issued to Job");
+    await moveStock(owner, item, "in", 1, forJob);
+    expect(await job.materials()).toMatchObject([{ issued: 2, remaining: 2 }]);
+    expect((await moveStock(owner, item, "adjust", 5, forJob)).body).toMatchObject({
+      difference: -1,
+      qtyAfter: 5,
+    });
+    expect(await job.materials()).toMatchObject([{ issued: 4, remaining: 0 }]);
+  });
+
+  it("settles all or nothing, alerts once, and reserves nothing on reopening", async () => {
+    const { owner } = await aWorkshop();
+    const door = await anItem(owner, { qty: 12, reorderLevel: 10 });
+    const handle = await anItem(owner, { name: "Handle", category: "material", qty: 1, reorderLevel: 1 });
+    const job = await aJobNeeding(owner, [
+      [door, 3],
+      [handle, 2],
+    ]);
+    await job.setProgress(100);
+    expect(
+      await job.settle([
+        [door, 3],
+        [handle, 2],
+      ]),
+    ).toBeRefused("Handle: Only 1 available");
+    expect((await levelsOf(owner, door)).qty).toBe(12);
+    expect(
+      (
+        await job.settle([
+          [door, 3],
+          [handle, 1],
+        ])
+      ).status,
+    ).toBe(200);
+    expect(await lowStockAlerts(owner)).toMatchObject([{ refId: door.id }]);
+    await moveStock(owner, door, "in", 1, { projectId: job.id });
+    await job.setProgress(50);
+    expect((await owner.get("/stock-items")).items).toMatchObject([
+      { qty: 10, reserved: 0 },
+      { qty: 0, reserved: 0 },
+    ]);
+  });
+
+  it("keeps its sums through any sequence of movements, plans, settlings and reopenings", async () => {
+    const { addWorkshop } = await aServer();
+    const kinds = ["in", "out", "adjust", "plan", "settle", "reopen", "cancel"];
+    const step = fc.record({
+      kind: fc.constantFrom(...kinds),
+      qty: fc.integer({ min: 1, max: 80 }).map((tenths) => tenths / 10),
+      jobIndex: fc.nat(1),
+      forJob: fc.boolean(),
+    });
+    const tenths = (values) => values.reduce((sum, value) => sum + Math.round(value * 10), 0);
+    const { owner } = await addWorkshop();
+
+    const holds = fc.asyncProperty(fc.array(step, { minLength: 15, maxLength: 25 }), async (steps) => {
+      const item = await anItem(owner, { qty: 8, reorderLevel: 4 });
+      const jobs = [await aJobNeeding(owner, [[item, 5]]), await aJobNeeding(owner, [[item, 6]])];
+      let [wasLow, crossings] = [false, 0];
+      for (const { kind, qty, jobIndex, forJob } of steps) {
+        const job = jobs[jobIndex];
+        const move = () => moveStock(owner, item, kind, qty, { projectId: forJob ? job.id : undefined });
+        const actions = {
+          plan: () =>
+            owner.send("PUT", `${job.path}/materials`, { materials: [{ itemId: item.id, planned: qty }] }),
+          settle: () => job.setProgress(100).then(() => job.settle([[item, qty]])),
+          reopen: () => owner.send("PATCH", job.path, { status: "active" }),
+          cancel: () => owner.send("PATCH", job.path, { status: "cancelled" }),
+        };
+        expect([200, 201, 409]).toContain((await (actions[kind] ?? move)()).status);
+
+        const now = await levelsOf(owner, item);
+        const { items: moves } = await owner.get(`/stock-moves?itemId=${item.id}&limit=200`);
+        const materials = (await Promise.all(jobs.map((each) => each.materials()))).flat();
+        expect(now.qty).toBeGreaterThanOrEqual(0);
+        expect(tenths(moves.map(({ difference }) => difference))).toBe(tenths([now.qty]));
+        expect(tenths(materials.map(({ short }) => short))).toBe(tenths([Math.max(0, -now.free)]));
+        if (now.qty <= 4 && !wasLow) crossings++;
+        wasLow = now.qty <= 4;
+      }
+      expect((await lowStockAlerts(owner)).filter(({ refId }) => refId === item.id)).toHaveLength(crossings);
+    });
+    await fc.assert(holds, { seed: 4, numRuns: 10 });
+  }, 60_000);
+});

@@ -1,0 +1,4 @@
+export * from "./levels";
+export * from "./materials";
+export * from "./moves";
+export * from "./schemas";
