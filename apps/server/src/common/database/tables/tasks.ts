@@ -1,3 +1,4 @@
+import type { UnappliedReason } from "@bqs/domain/tasks";
 import type { Bit } from "../columns";
 
 export interface TasksTables {
@@ -14,8 +15,15 @@ export interface TasksTables {
     /** JSON; null covers every line. */
     lineIds: string | null;
     blocked: Bit;
+    blockedNote: string;
     archived: Bit;
     createdAt: string;
+    search: string;
+  };
+  /** Those who once had a task may still report on it. */
+  formerAssignees: {
+    taskId: string;
+    userId: string;
   };
   taskUpdates: {
     id: string;
@@ -24,8 +32,20 @@ export interface TasksTables {
     userId: string;
     progress: number | null;
     note: string;
+    previousProgress: number;
+    blocked: Bit | null;
+    /** JSON. */
+    measured: string;
     applied: Bit;
+    unappliedReason: UnappliedReason | null;
     at: string;
     receivedAt: string;
+  };
+  measuredSizes: {
+    projectId: string;
+    lineId: string;
+    widthMm: number;
+    heightMm: number;
+    at: string;
   };
 }
