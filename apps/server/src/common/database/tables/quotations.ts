@@ -22,6 +22,7 @@ export interface QuotationsTables {
     confirmedAt: string | null;
     withdrawnAt: string | null;
     archived: Bit;
+    search: string;
   };
   quotationLines: {
     quotationId: string;

@@ -22,6 +22,7 @@ export async function createQuotations(schema: SchemaBuilder): Promise<void> {
     confirmedAt: optional(text),
     withdrawnAt: optional(text),
     archived: integer,
+    search: text,
   });
   await schema.index("quotations", ["businessId", "archived", "id"]);
   await schema.index("quotations", ["businessId", "status", "confirmedAt"]);

@@ -1,0 +1,1 @@
+export { getClient, setLeadStatus } from "./service";
