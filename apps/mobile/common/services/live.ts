@@ -1,7 +1,8 @@
 import type { LiveMessage } from "@bqs/domain/common";
 import { focusManager } from "@tanstack/react-query";
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
 import { AppState } from "react-native";
+import { create } from "zustand";
 import { backOffMs } from "./api";
 import { queryClient } from "./queries";
 import { useSession } from "./session";
@@ -28,10 +29,11 @@ function hintCollector(): (resources: string[]) => Promise<void> {
   };
 }
 
-/** Keeps the live socket open, and says whether it is. */
-export function useLiveHints(): boolean {
+export const useLive = create(() => ({ isLive: false }));
+
+/** Keeps the live socket open. */
+export function useLiveHints(): void {
   const { server, token } = useSession();
-  const [isLive, setIsLive] = useState(false);
 
   useEffect(() => {
     if (!token) return;
@@ -46,11 +48,11 @@ export function useLiveHints(): boolean {
         const message = JSON.parse(data as string) as LiveMessage;
         if (message.type === "changed") return void refetch(message.resources);
         failures = 0;
-        setIsLive(true);
+        useLive.setState({ isLive: true });
         void queryClient.invalidateQueries();
       };
       socket.onclose = () => {
-        setIsLive(false);
+        useLive.setState({ isLive: false });
         // Asking who we are is what signs out a deactivated user.
         void queryClient.invalidateQueries({ queryKey: ["auth"] });
         retry = setTimeout(connect, backOffMs(failures++));
@@ -65,8 +67,7 @@ export function useLiveHints(): boolean {
       clearTimeout(retry);
       socket.onclose = null;
       socket.close();
+      useLive.setState({ isLive: false });
     };
   }, [server, token]);
-
-  return isLive;
 }

@@ -28,8 +28,9 @@ export const queryClient = new QueryClient({
   },
 });
 
+// Cleared as a session begins: the screens of one that has just ended still draw while they close.
 useSession.subscribe(({ token }, before) => {
-  if (token !== before.token) queryClient.clear();
+  if (token && token !== before.token) queryClient.clear();
 });
 
 /** A key starts with the path's first segment, which is the name that live hints use. */

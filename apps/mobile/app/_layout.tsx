@@ -1,0 +1,3 @@
+import "@/i18n";
+
+export { RootShell as default } from "@/common/components/shell/RootShell";

@@ -1,0 +1,72 @@
+import { signUpInput } from "@bqs/domain/accounts";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ActionButton, goBack, UnderlinedTabs } from "@/common/components";
+import { FormProblem, TextField, useSchemaForm } from "@/common/forms";
+import { EMAIL_INPUT, usePasswordInput } from "../components/credentials";
+import { InviteCodeField } from "../components/InviteCodeField";
+import { WelcomeFrame } from "../components/WelcomeFrame";
+import { signUp } from "../services/accountService";
+
+export function SignUpScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [joining, setJoining] = useState(false);
+  const { control, submit, setFocus, setValue, formState } = useSchemaForm(signUpInput, {
+    name: "",
+    email: "",
+    password: "",
+    businessName: "",
+  });
+  const choose = (joins: boolean): void => {
+    if (joins === joining) return;
+    setJoining(joins);
+    setValue("businessName", joins ? undefined : "");
+  };
+  const ways = [
+    { value: false, label: t("accounts.newBusiness") },
+    { value: true, label: t("accounts.join") },
+  ];
+  return (
+    <WelcomeFrame title={t("accounts.signUpTitle")} hint={t("accounts.signUpHint")}>
+      <UnderlinedTabs options={ways} value={joining} onChange={choose} />
+      {joining ? (
+        <InviteCodeField control={control} />
+      ) : (
+        <TextField
+          control={control}
+          name="businessName"
+          label={t("accounts.businessName")}
+          returnKeyType="next"
+          onSubmitEditing={() => setFocus("name")}
+        />
+      )}
+      <TextField
+        control={control}
+        name="name"
+        label={t("accounts.name")}
+        autoComplete="name"
+        returnKeyType="next"
+        onSubmitEditing={() => setFocus("email")}
+      />
+      <TextField
+        control={control}
+        name="email"
+        label={t("accounts.email")}
+        {...EMAIL_INPUT}
+        onSubmitEditing={() => setFocus("password")}
+      />
+      <TextField
+        control={control}
+        name="password"
+        label={t("accounts.password")}
+        hint={t("accounts.passwordHint")}
+        autoComplete="new-password"
+        {...usePasswordInput()}
+        onSubmitEditing={submit(signUp)}
+      />
+      <FormProblem control={control} />
+      <ActionButton label={t("accounts.create")} busy={formState.isSubmitting} onPress={submit(signUp)} />
+      <ActionButton kind="plain" label={t("accounts.toSignIn")} onPress={() => goBack("/sign-in")} />
+    </WelcomeFrame>
+  );
+}

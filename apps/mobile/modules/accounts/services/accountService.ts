@@ -1,0 +1,22 @@
+import {
+  signUpInput,
+  type PasswordReset,
+  type SignedIn,
+  type SignInInput,
+  type SignUpInput,
+} from "@bqs/domain/accounts";
+import { getCalendars, getLocales } from "expo-localization";
+import { api } from "@/common/services";
+import { beginSession } from "@/common/services/session";
+
+const enter = async (path: string, body: object): Promise<void> =>
+  beginSession(await api.post<SignedIn>(path, body));
+
+export const signIn = (input: SignInInput): Promise<void> => enter("/auth/login", input);
+export const resetPassword = (input: PasswordReset): Promise<void> => enter("/auth/reset", input);
+
+/** Suggests the phone's time zone and currency for a new business. */
+export function signUp(input: SignUpInput): Promise<void> {
+  const timeZone = signUpInput.shape.timeZone.safeParse(getCalendars()[0].timeZone).data;
+  return enter("/auth/signup", { ...input, timeZone, currency: getLocales()[0].currencyCode ?? undefined });
+}

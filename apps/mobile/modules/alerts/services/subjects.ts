@@ -1,0 +1,13 @@
+import { ALERT_SUBJECTS, type Alert } from "@bqs/domain/alerts";
+
+export function addressOfSubject({ kind, refId }: Alert): string {
+  const addresses = {
+    "stock-item": `/stock/${refId}`,
+    quotation: `/quotations/${refId}`,
+    task: `/tasks/${refId}`,
+    project: `/projects/${refId}`,
+    user: "/team",
+    leave: "/leave",
+  };
+  return addresses[ALERT_SUBJECTS[kind]];
+}
