@@ -6,6 +6,7 @@ export default {
   back: "Back",
   cancel: "Cancel",
   close: "Close",
+  copied: "Copied",
   delete: "Delete",
   edit: "Edit",
   restore: "Restore",

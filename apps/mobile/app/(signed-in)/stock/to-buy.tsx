@@ -1,0 +1,1 @@
+export { ToBuyScreen as default } from "@/modules/stock/screens/ToBuyScreen";

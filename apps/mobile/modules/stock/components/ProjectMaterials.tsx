@@ -1,0 +1,104 @@
+import type { Material } from "@bqs/domain/stock";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ActionButton, Col, IconButton, Row, Section, Txt } from "@/common/components";
+import { formatNumber } from "@/common/services";
+import { ItemPicker } from "./ItemPicker";
+import { ShortTag } from "./LevelTags";
+import { MoveSheet } from "./MoveSheet";
+import { PlannedSheet } from "./PlannedSheet";
+
+export interface ProjectWithMaterials {
+  id: string;
+  title: string;
+  status: "active" | "completed" | "cancelled";
+  settled: boolean;
+  materials: Material[];
+}
+
+type OpenSheet =
+  | { kind: "pick" }
+  | { kind: "plan"; item: { id: string; name: string } }
+  | { kind: "move"; itemId: string; type: "in" | "out"; suggestedQty?: number };
+
+export function ProjectMaterials({ project }: { project: ProjectWithMaterials }): ReactElement {
+  const { t } = useTranslation();
+  const [sheet, setSheet] = useState<OpenSheet>();
+  const close = (): void => setSheet(undefined);
+  const reserves = project.status !== "cancelled" && !project.settled;
+  return (
+    <Section title={t("stock.materials.title")}>
+      {project.materials.length === 0 && <Txt color="softInk">{t("stock.materials.none")}</Txt>}
+      {project.materials.map((material) => (
+        <MaterialLine key={material.itemId} material={material} reserves={reserves} open={setSheet} />
+      ))}
+      {reserves && (
+        <ActionButton
+          kind="plain"
+          icon="add"
+          label={t("stock.materials.add")}
+          onPress={() => setSheet({ kind: "pick" })}
+        />
+      )}
+      {sheet?.kind === "pick" && (
+        <ItemPicker onPick={(item) => setSheet({ kind: "plan", item })} onClose={close} />
+      )}
+      {sheet?.kind === "plan" && <PlannedSheet project={project} item={sheet.item} onClose={close} />}
+      {sheet?.kind === "move" && <MoveSheet {...sheet} projectId={project.id} onClose={close} />}
+    </Section>
+  );
+}
+
+interface LineProps {
+  material: Material;
+  reserves: boolean;
+  open(sheet: OpenSheet): void;
+}
+
+function MaterialLine({ material, reserves, open }: LineProps): ReactElement {
+  const { t } = useTranslation();
+  const { itemId, name, unit, planned, issued, remaining, short } = material;
+  const figures = {
+    unit,
+    planned: formatNumber(planned),
+    issued: formatNumber(issued),
+    remaining: formatNumber(remaining),
+  };
+  return (
+    <Col gap="xs">
+      <Row between>
+        <Txt type="strong">{name}</Txt>
+        <ShortTag qty={short} />
+      </Row>
+      <Txt type="small" color="softInk">
+        {t(reserves ? "stock.materials.figures" : "stock.materials.used", figures)}
+      </Txt>
+      <Row>
+        {reserves && (
+          <ActionButton
+            grow
+            kind="soft"
+            label={t("stock.materials.issue")}
+            onPress={() => open({ kind: "move", itemId, type: "out", suggestedQty: remaining || undefined })}
+          />
+        )}
+        {issued > 0 && (
+          <ActionButton
+            grow
+            kind="soft"
+            tone="neutral"
+            label={t("stock.materials.return")}
+            onPress={() => open({ kind: "move", itemId, type: "in" })}
+          />
+        )}
+        {reserves && (
+          <IconButton
+            icon="create-outline"
+            label={t("stock.materials.change", { name })}
+            onPress={() => open({ kind: "plan", item: { id: itemId, name } })}
+          />
+        )}
+      </Row>
+    </Col>
+  );
+}

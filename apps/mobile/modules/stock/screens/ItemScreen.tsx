@@ -1,0 +1,52 @@
+import { MOVE_TYPES, type MoveType, type StockMove } from "@bqs/domain/stock";
+import { useLocalSearchParams } from "expo-router";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ActionButton, ListPage, NotLoaded, Page, Row } from "@/common/components";
+import { useServerList } from "@/common/services";
+import { ItemActions } from "../components/ItemActions";
+import { ItemLevels } from "../components/ItemLevels";
+import { MOVE_LOOKS, MoveRow } from "../components/MoveRow";
+import { MoveSheet } from "../components/MoveSheet";
+import { useItem } from "../hooks/useItem";
+
+export function ItemScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { data: item, error, refetch } = useItem(id);
+  const moves = useServerList<StockMove>("/stock-moves", { itemId: id });
+  const [moving, setMoving] = useState<MoveType>();
+  if (!item) {
+    return (
+      <Page title={t("stock.item")}>
+        <NotLoaded error={error} refetch={refetch} />
+      </Page>
+    );
+  }
+  const buttons = MOVE_TYPES.map((type) => (
+    <ActionButton
+      key={type}
+      grow
+      kind="soft"
+      {...MOVE_LOOKS[type]}
+      label={t(`stock.move.types.${type}`)}
+      onPress={() => setMoving(type)}
+    />
+  ));
+  return (
+    <>
+      <ListPage
+        title={item.name}
+        subtitle={[t(`stock.categories.${item.category}`), item.sku].filter(Boolean).join(" · ")}
+        actions={<ItemActions item={item} />}
+        header={<ItemLevels item={item} />}
+        list={moves}
+        groupOf={() => t("stock.movements")}
+        renderItem={(move) => <MoveRow move={move} />}
+        empty={{ icon: "swap-vertical-outline", title: t("stock.noMovements") }}
+        footer={!item.archived && <Row>{buttons}</Row>}
+      />
+      {moving && <MoveSheet itemId={id} type={moving} onClose={() => setMoving(undefined)} />}
+    </>
+  );
+}
