@@ -1,4 +1,6 @@
+import type { InvoiceStatus, PaymentMethod } from "@bqs/domain/invoices";
 import type { Bit } from "../columns";
+import type { QuotationsTables } from "./quotations";
 
 export interface InvoicesTables {
   invoices: {
@@ -12,9 +14,23 @@ export interface InvoicesTables {
     taxTotal: number;
     total: number;
     paid: number;
-    status: "unpaid" | "partly_paid" | "paid" | "void";
+    status: InvoiceStatus;
     issueDate: string;
     dueDate: string;
+    voidedAt: string | null;
+    voidReason: string | null;
     archived: Bit;
+    search: string;
+  };
+  invoiceLines: Omit<QuotationsTables["quotationLines"], "quotationId"> & { invoiceId: string };
+  payments: {
+    id: string;
+    businessId: string;
+    invoiceId: string;
+    amount: number;
+    date: string;
+    method: PaymentMethod;
+    reversedAt: string | null;
+    reverseReason: string | null;
   };
 }

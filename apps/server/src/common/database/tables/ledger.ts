@@ -9,7 +9,9 @@ export interface LedgerTables {
     category: string;
     date: string;
     refId: string | null;
+    invoiceId: string | null;
     note: string;
+    search: string;
     archived: Bit;
   };
 }

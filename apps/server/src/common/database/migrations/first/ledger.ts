@@ -9,7 +9,9 @@ export async function createLedger(schema: SchemaBuilder): Promise<void> {
     category: text,
     date: text,
     refId: optional(text),
+    invoiceId: optional(text),
     note: text,
+    search: text,
     archived: integer,
   });
   await schema.index("ledgerEntries", ["businessId", "date", "id"]);

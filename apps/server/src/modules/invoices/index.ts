@@ -1,0 +1,1 @@
+export { unpaidSummary } from "./queries";

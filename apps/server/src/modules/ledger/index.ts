@@ -1,0 +1,1 @@
+export { ledgerTotals, recordIncome } from "./service";
