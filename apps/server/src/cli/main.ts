@@ -1,33 +1,40 @@
-import { mkdirSync } from "node:fs";
-import { join } from "node:path";
-import { fileURLToPath } from "node:url";
-import { Command } from "commander";
+import { Command, InvalidArgumentError, Option } from "commander";
 import envPaths from "env-paths";
-import { buildApp } from "../app";
-import { migrate } from "../common/database/migrations";
-import { openSqlite } from "../common/database/sqlite";
+import { version } from "../../../../package.json" with { type: "json" };
+import { describeFailure } from "./failure";
+import { printResetCode } from "./resetCode";
+import { serve } from "./serve";
 
-interface ServeFlags {
-  port: string;
-  host: string;
-  data: string;
-  memory?: boolean;
-}
+const wholeNumberUpTo =
+  (limit: number) =>
+  (text: string): number => {
+    if (/^\d+$/.test(text) && Number(text) <= limit) return Number(text);
+    throw new InvalidArgumentError(`Give a whole number from 0 to ${limit}.`);
+  };
 
-async function serve({ port, host, data, memory }: ServeFlags): Promise<void> {
-  if (!memory) mkdirSync(data, { recursive: true, mode: 0o700 });
-  const database = openSqlite(memory ? ":memory:" : join(data, "bqs.sqlite"));
-  await migrate(database);
-  const app = await buildApp({ database, webRoot: fileURLToPath(new URL("web", import.meta.url)) });
-  console.log(`Serving on ${await app.listen({ port: Number(port), host })}`);
-}
+const dataOption = new Option("--data <dir>", "the database's folder").default(
+  envPaths("bqs", { suffix: "" }).data,
+);
 
-const program = new Command("bqs");
+const program = new Command("bqs").description("The server of Business Quotation Staff").version(version);
 program
   .command("serve")
-  .option("--port <number>", "port to listen on", "4000")
+  .description("serve the API and the web app")
+  .option("--port <number>", "port to listen on", wholeNumberUpTo(65_535), 4000)
   .option("--host <host>", "address to listen on", "127.0.0.1")
-  .option("--data <dir>", "SQLite's folder", envPaths("bqs", { suffix: "" }).data)
-  .option("--memory", "keep everything in memory")
+  .addOption(new Option("--lan", "listen for phones on the local network").conflicts("host"))
+  .addOption(dataOption)
+  .addOption(new Option("--memory", "keep everything in memory").conflicts("data"))
+  .addOption(
+    new Option("--demo", "--memory, with a sample workshop").implies({ memory: true }).conflicts("data"),
+  )
+  .option("--rate-limit <number>", "requests a minute per user; 0 for no limit", wholeNumberUpTo(1_000_000))
   .action(serve);
-await program.parseAsync();
+program
+  .command("reset-code")
+  .description("print a code that lets this person set a new password")
+  .argument("<email>")
+  .addOption(dataOption)
+  .action(printResetCode);
+
+await program.parseAsync().catch((error: Error) => program.error(describeFailure(error)));
