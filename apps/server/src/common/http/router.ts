@@ -33,6 +33,8 @@ interface Write<Query, Body, Reply, Prepared> extends Guarded<Query, Body, Reply
   prepare?(context: ReadContext, input: Input<Query, Body>): Promise<Prepared>;
   /** The body holds a password. */
   secret?: boolean;
+  /** For a route that answers 201 to some bodies and 200 to others. */
+  creates?(body: Body): boolean;
 }
 
 export interface Input<Query, Body> {
@@ -99,7 +101,10 @@ export class Router {
       const outcome = await changeBusiness(this.runtime, caller.businessId, (db, announcer) => {
         const context = { ...readContext(db, caller, this.runtime.clock()), ...announcer };
         const work = async (): Promise<Answer> =>
-          answer(contract, await handle(context, { ...input, prepared }));
+          answer(
+            contract.creates?.(input.body) ? { ...contract, status: 201 } : contract,
+            await handle(context, { ...input, prepared }),
+          );
         return attempt ? answerOnce(context, attempt, work) : work();
       });
       return send(reply, outcome);

@@ -1,3 +1,5 @@
+import type { Bit } from "../columns";
+
 export interface AttendanceTables {
   attendance: {
     businessId: string;
@@ -6,7 +8,18 @@ export interface AttendanceTables {
     checkIn: string | null;
     checkOut: string | null;
     status: "present" | "late" | "absent" | "on_leave";
+    /** Leave was approved over this record. Kept beside `status`, so that cancelling it loses nothing. */
+    underLeave: Bit;
+    receivedAt: string | null;
+    recordedOffline: Bit;
     editedBy: string | null;
     editReason: string | null;
+  };
+  /** Days on which someone was deactivated or an owner, and so was not expected at work. */
+  offDutySpans: {
+    id: string;
+    userId: string;
+    from: string;
+    to: string | null;
   };
 }

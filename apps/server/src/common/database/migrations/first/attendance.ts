@@ -1,4 +1,4 @@
-import { optional, optionalRef, ref, text, type SchemaBuilder } from "../schemaBuilder";
+import { integer, key, optional, optionalRef, ref, text, type SchemaBuilder } from "../schemaBuilder";
 
 export async function createAttendance(schema: SchemaBuilder): Promise<void> {
   await schema.table(
@@ -10,10 +10,15 @@ export async function createAttendance(schema: SchemaBuilder): Promise<void> {
       checkIn: optional(text),
       checkOut: optional(text),
       status: text,
+      underLeave: integer,
+      receivedAt: optional(text),
+      recordedOffline: integer,
       editedBy: optionalRef("users"),
       editReason: optional(text),
     },
     ["userId", "date"],
   );
   await schema.index("attendance", ["businessId", "date"]);
+  await schema.table("offDutySpans", { id: key, userId: ref("users"), from: text, to: optional(text) });
+  await schema.index("offDutySpans", ["userId"]);
 }

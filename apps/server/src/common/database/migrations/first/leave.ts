@@ -14,4 +14,5 @@ export async function createLeave(schema: SchemaBuilder): Promise<void> {
   });
   await schema.index("leaves", ["userId", "to"]);
   await schema.index("leaves", ["businessId", "id"]);
+  await schema.index("leaves", ["businessId", "status"]);
 }

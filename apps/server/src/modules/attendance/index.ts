@@ -1,0 +1,2 @@
+export { setOnDuty, setUnderLeave } from "./calendar";
+export { attendanceToday, ownAttendanceToday } from "./today";
