@@ -43,7 +43,7 @@ export async function notify(
 
 export function onNotificationTap(open: (address: string) => void): () => void {
   const subscription = Notifications.addNotificationResponseReceivedListener(({ notification }) =>
-    open(String(notification.request.content.data.address)),
+    open(String(notification.request.content.data?.address ?? "/")),
   );
   return () => subscription.remove();
 }
