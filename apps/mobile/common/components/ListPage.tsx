@@ -14,7 +14,7 @@ import { Touchable } from "./Touchable";
 import { Txt } from "./Txt";
 
 interface Props<Item> extends Omit<FrameProps, "children"> {
-  list: Omit<ServerList<Item>, "first">;
+  list: Omit<ServerList<Item>, "first" | "hasMore">;
   renderItem(item: Item): ReactNode;
   empty: EmptyProps;
   search?: SearchProps;

@@ -58,6 +58,7 @@ export interface ServerList<Item, First = Page<Item>> {
   isPending: boolean;
   error: Error | null;
   refetch(): Promise<unknown>;
+  hasMore: boolean;
   loadMore(): void;
 }
 
@@ -76,7 +77,7 @@ export function useServerList<Item, Extra = unknown>(
     });
   const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
   const loadMore = (): void => void (hasNextPage && !isFetchingNextPage && fetchNextPage());
-  return { items, first: data?.pages[0], isPending, error, refetch, loadMore };
+  return { items, first: data?.pages[0], isPending, error, refetch, hasMore: hasNextPage, loadMore };
 }
 
 export const refreshAll = (): Promise<void> => queryClient.invalidateQueries();
