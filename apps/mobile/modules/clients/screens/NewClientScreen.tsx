@@ -1,0 +1,6 @@
+import type { ReactElement } from "react";
+import { ClientForm } from "../components/ClientForm";
+
+export function NewClientScreen(): ReactElement {
+  return <ClientForm />;
+}
