@@ -7,7 +7,7 @@ import swagger from "@fastify/swagger";
 import websocket from "@fastify/websocket";
 import type { FastifyInstance } from "fastify";
 import { jsonSchemaTransform } from "fastify-type-provider-zod";
-import { version } from "../../../../../package.json" with { type: "json" };
+import manifest from "../../../../../package.json" with { type: "json" };
 import { Refusal } from "../errors";
 
 export async function registerPlugins(app: FastifyInstance, requestsPerMinute: number): Promise<void> {
@@ -30,7 +30,7 @@ export async function registerPlugins(app: FastifyInstance, requestsPerMinute: n
   });
   await app.register(swagger, {
     openapi: {
-      info: { title: "Business Quotation Staff", version },
+      info: { title: "Business Quotation Staff", version: manifest.version },
       components: { securitySchemes: { bearer: { type: "http", scheme: "bearer" } } },
     },
     transform: jsonSchemaTransform,
