@@ -1,0 +1,1 @@
+export { QuotationScreen as default } from "@/modules/quotations/screens/QuotationScreen";

@@ -1,0 +1,1 @@
+export { NewQuotationScreen as default } from "@/modules/quotations/screens/NewQuotationScreen";
