@@ -1,0 +1,1 @@
+export { projectSummary } from "./summary";

@@ -1,0 +1,3 @@
+export * from "./planning";
+export * from "./schemas";
+export * from "./status";

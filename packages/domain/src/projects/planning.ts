@@ -1,0 +1,63 @@
+import { addDays, fold, isoWeekday, type Day } from "../common";
+import type { Step } from "../settings";
+
+/** The day that lies `count` working days after `start`. Never a day off. */
+export function addWorkingDays(start: Day, count: number, daysOff: readonly number[]): Day {
+  const isWorked = (day: Day): boolean => !daysOff.includes(isoWeekday(day));
+  let day = start;
+  for (let left = count; left > 0 || !isWorked(day);) {
+    day = addDays(day, 1);
+    if (isWorked(day)) left -= 1;
+  }
+  return day;
+}
+
+/** Keeps a due date as many working days from the new start as it was from the old one. */
+export function followStart(due: Day, from: Day, to: Day, daysOff: readonly number[]): Day {
+  let count = 0;
+  for (let day = addDays(from, 1); day <= due; day = addDays(day, 1)) {
+    if (!daysOff.includes(isoWeekday(day))) count += 1;
+  }
+  return addWorkingDays(to, count, daysOff);
+}
+
+export interface Candidate {
+  id: string;
+  openTasks: number;
+  /** Titles of the tasks that they have finished. */
+  hasDone: readonly string[];
+  leave: readonly { from: Day; to: Day }[];
+}
+
+export interface PlanningFacts {
+  steps: readonly Step[];
+  start: Day;
+  daysOff: readonly number[];
+  /** Active employees. The earlier one wins a tie. */
+  employees: readonly Candidate[];
+  ownerId: string;
+}
+
+export interface SuggestedTask {
+  title: string;
+  dueDate: Day;
+  assigneeId: string;
+}
+
+/** Gives each step to the least busy employee who is at work that day, preferring those who know it. */
+export function suggestTasks({ steps, start, daysOff, employees, ownerId }: PlanningFacts): SuggestedTask[] {
+  const people = employees.map((person) => ({
+    ...person,
+    knows: new Set(person.hasDone.map((title) => fold(title))),
+  }));
+  return steps.map(({ title, dueInDays }) => {
+    const dueDate = addWorkingDays(start, dueInDays, daysOff);
+    const atWork = people.filter(
+      ({ leave }) => !leave.some(({ from, to }) => from <= dueDate && dueDate <= to),
+    );
+    const practised = atWork.filter(({ knows }) => knows.has(fold(title)));
+    const [chosen] = (practised.length > 0 ? practised : atWork).sort((a, b) => a.openTasks - b.openTasks);
+    if (chosen) chosen.openTasks += 1;
+    return { title, dueDate, assigneeId: chosen?.id ?? ownerId };
+  });
+}
