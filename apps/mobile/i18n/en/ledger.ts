@@ -1,1 +1,18 @@
-export default {} as const;
+export default {
+  title: "Ledger",
+  previousMonth: "Previous month",
+  nextMonth: "Next month",
+  income: "Income",
+  expense: "Expenses",
+  net: "Monthly total",
+  empty: "Nothing in this month",
+  emptyHint: "Payments on invoices appear here as income.",
+  noneArchived: "Nothing archived in this month",
+  addExpense: "Add expense",
+  editExpense: "Edit expense",
+  amount: "Amount",
+  category: "Category",
+  categoryHint: "Materials, wages, fuel, rent…",
+  date: "Date",
+  note: "Note",
+} as const;

@@ -1,1 +1,18 @@
-export default {} as const;
+export default {
+  title: "Reports",
+  thisMonth: "This month",
+  lastMonths: "{{count}} months",
+  sales: "Sales by month",
+  salesHint: "Confirmed quotations with tax, less withdrawn and cancelled ones.",
+  noSales: "No sales in this period.",
+  conversion: "Lead conversion",
+  conversionHint: "Won: {{won}} of {{total}} added in this period.",
+  quotations: "Quotations confirmed",
+  confirmedOfSent: "{{confirmed}} of {{sent}}",
+  quotationsHint: "Of those first sent in this period.",
+  payments: "Payments received",
+  paymentsHint: "Dated in this period, less reversals.",
+  topItems: "Top items",
+  topItemsHint: "By value in these sales, before tax.",
+  sold: "{{qty}} sold",
+} as const;

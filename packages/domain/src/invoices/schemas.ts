@@ -18,6 +18,11 @@ export const invoiceInput = editable.extend({
 });
 export type InvoiceInput = z.output<typeof invoiceInput>;
 
+export const typedInvoiceInput = editable.extend({
+  clientId: field.id("Client"),
+  lines: editable.shape.lines.unwrap(),
+});
+
 export const invoiceChanges = editable.extend({ archived: field.flag("Archived").optional() });
 export type InvoiceChanges = z.output<typeof invoiceChanges>;
 
