@@ -1,5 +1,5 @@
 import type { Day } from "../common";
-import type { Opening, Task, TaskStatus } from "./schemas";
+import type { Opening, Task, TaskStatus, TaskUpdate } from "./schemas";
 
 export const DONE = 100;
 export const PROGRESS_STEP = 10;
@@ -41,4 +41,14 @@ export function differsFromQuote({ widthMm, heightMm, measured }: Opening): bool
   if (!measured) return false;
   const differs = (quoted: number | null, real: number): boolean => quoted !== null && quoted !== real;
   return differs(widthMm, measured.widthMm) || differs(heightMm, measured.heightMm);
+}
+
+/** Where undoing Mark Done puts a task, given its updates from newest to oldest. */
+export function progressBeforeDone(
+  updates: readonly Pick<TaskUpdate, "applied" | "progress" | "previousProgress">[],
+): number {
+  const finishing = updates.find(
+    ({ applied, progress, previousProgress }) => applied && progress === DONE && previousProgress < DONE,
+  );
+  return finishing?.previousProgress ?? 0;
 }

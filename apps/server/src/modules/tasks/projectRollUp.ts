@@ -46,6 +46,8 @@ export async function rollUp(
   changed("tasks", ...new Set(tasks.map((task) => task.assigneeId)));
   changed("projects");
   changed("team");
+  changed("task-updates");
+  changed("workload");
   if (status !== project.status || lastDueDate !== project.lastDueDate) changed("stock-items");
   if (project.status === "active" && status === "completed") {
     const alert = { kind: "project_completed", refId: projectId, subject: project.title } as const;

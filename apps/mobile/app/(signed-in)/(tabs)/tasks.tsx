@@ -1,0 +1,1 @@
+export { MyTasksScreen as default } from "@/modules/tasks/screens/MyTasksScreen";

@@ -1,0 +1,108 @@
+import { LIMITS, type Day, type Page } from "@bqs/domain/common";
+import type { Task } from "@bqs/domain/tasks";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  ActionButton,
+  Col,
+  Empty,
+  Icon,
+  Loaded,
+  Notice,
+  Row,
+  Sheet,
+  Touchable,
+  Txt,
+} from "@/common/components";
+import { useServerData, useWrite } from "@/common/services";
+import { taskService } from "../hooks/useTasks";
+import { PersonPicker } from "./PersonPicker";
+import { TaskTags } from "./TaskTags";
+
+interface Props {
+  person: { id: string; name: string };
+  /** Only tasks due within these days. */
+  from?: Day;
+  to?: Day;
+  onClose(): void;
+}
+
+export function HandOverSheet({ person, from, to, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const query = useServerData<Page<Task>>("/tasks", {
+    assigneeId: person.id,
+    open: true,
+    dueFrom: from,
+    dueTo: to,
+    limit: LIMITS.pageSize,
+  });
+  const [kept, setKept] = useState<string[]>([]);
+  const [picking, setPicking] = useState(false);
+  const taskIds = query.data?.items.map((task) => task.id).filter((id) => !kept.includes(id)) ?? [];
+  const handOver = useWrite((assigneeId: string) => taskService.reassign({ taskIds, assigneeId }), {
+    done: t("tasks.handedOver"),
+    onSuccess: onClose,
+  });
+  const toggle = (id: string): void =>
+    setKept(kept.includes(id) ? kept.filter((other) => other !== id) : [...kept, id]);
+
+  return (
+    <Sheet
+      title={t("tasks.handOver", { name: person.name })}
+      onClose={onClose}
+      footer={
+        <Row>
+          <ActionButton kind="plain" label={t("tasks.notNow")} onPress={onClose} />
+          <ActionButton
+            grow
+            label={t("tasks.handOverTo")}
+            disabled={taskIds.length === 0}
+            busy={handOver.isPending}
+            onPress={() => setPicking(true)}
+          />
+        </Row>
+      }
+    >
+      <Loaded query={query}>
+        {({ items }) =>
+          items.length === 0 ? (
+            <Empty icon="checkbox-outline" title={t("tasks.nothingToHandOver")} />
+          ) : (
+            items.map((task) => (
+              <Touchable
+                key={task.id}
+                role="checkbox"
+                aria-checked={!kept.includes(task.id)}
+                onPress={() => toggle(task.id)}
+              >
+                <Row gap="md">
+                  <Icon
+                    name={kept.includes(task.id) ? "square-outline" : "checkbox"}
+                    color="brand"
+                    size={26}
+                  />
+                  <Col gap="hair" grow>
+                    <Txt type="strong">{task.title}</Txt>
+                    <Txt type="small" color="softInk">
+                      {task.projectTitle}
+                    </Txt>
+                    <TaskTags task={task} />
+                  </Col>
+                </Row>
+              </Touchable>
+            ))
+          )
+        }
+      </Loaded>
+      {handOver.error && <Notice tone="danger" text={handOver.error.message} />}
+      {picking && (
+        <PersonPicker
+          day={from}
+          except={person.id}
+          onPick={({ id }) => handOver.mutate(id)}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </Sheet>
+  );
+}

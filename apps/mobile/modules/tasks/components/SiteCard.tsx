@@ -1,0 +1,50 @@
+import type { TaskDetail } from "@bqs/domain/tasks";
+import { setStringAsync } from "expo-clipboard";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Linking } from "react-native";
+import { FactRow, Section, showToast } from "@/common/components";
+import { useMay } from "@/common/services";
+
+export function SiteCard({ task }: { task: TaskDetail }): ReactElement {
+  const { t } = useTranslation();
+  const isOwner = useMay("owner");
+  const { client, siteAddress, instructions } = task;
+  const call = (): void =>
+    void Linking.openURL(`tel:${client.phone.replace(/[^\d+]/g, "")}`).catch(() =>
+      showToast(t("tasks.callFailed"), "danger"),
+    );
+  const copyAddress = (): void =>
+    void setStringAsync(siteAddress).then((copied) => copied && showToast(t("tasks.addressCopied")));
+  return (
+    <Section>
+      {isOwner && (
+        <>
+          <FactRow icon="hammer-outline" label={t("tasks.fields.assignee")} value={task.assigneeName} />
+          <FactRow
+            icon="construct-outline"
+            label={t("tasks.project")}
+            value={task.projectTitle}
+            onPress={() => router.push(`/projects/${task.projectId}`)}
+          />
+        </>
+      )}
+      <FactRow icon="person-outline" label={t("tasks.client")} value={client.name} />
+      {client.phone ? (
+        <FactRow icon="call-outline" label={t("tasks.call")} value={client.phone} onPress={call} />
+      ) : null}
+      {siteAddress ? (
+        <FactRow
+          icon="location-outline"
+          label={t("tasks.address")}
+          value={siteAddress}
+          onPress={copyAddress}
+        />
+      ) : null}
+      {instructions ? (
+        <FactRow icon="information-circle-outline" label={t("tasks.instructions")} value={instructions} />
+      ) : null}
+    </Section>
+  );
+}

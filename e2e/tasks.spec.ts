@@ -1,0 +1,76 @@
+import { aJob } from "../apps/server/test/support/tasks";
+import { expect, test } from "./support/fixtures";
+
+const button = (page, name) => page.getByRole("button", { name });
+const text = (page, wanted) => page.getByText(wanted, { exact: true }).filter({ visible: true }).first();
+
+test("Check 5: task progress", async ({ workshop, open }) => {
+  const { fitter, project, assign, projectNow } = await aJob(workshop);
+  await assign({ title: "Fit the windows" });
+  const office = await open(workshop.owner, `/projects/${project.id}`);
+  const phone = await open(fitter, "/tasks");
+  await expect(text(office, "0%")).toBeVisible();
+  // The 15-second refresh cannot start again, so the later changes can only come by the socket.
+  await office.evaluate("window.setInterval = () => 0");
+
+  await button(phone, /Fit the windows/).click();
+  await phone.getByRole("slider", { name: "Progress" }).fill("60");
+  await phone.getByRole("textbox", { name: "Note" }).fill("Frames are in");
+  await button(phone, "Save update").click();
+  await expect(text(office, "60%")).toBeVisible();
+  await expect(text(phone, "0 → 60%")).toBeVisible();
+
+  await phone.getByRole("slider", { name: "Progress" }).fill("100");
+  await button(phone, "Save update").click();
+  await expect(text(office, "Completed")).toBeVisible();
+  await expect(text(phone, "Done")).toBeVisible();
+
+  await button(phone, "Undo Mark Done").click();
+  await expect(text(office, "60%")).toBeVisible();
+  expect(await projectNow()).toMatchObject({ status: "active", progress: 60 });
+  await button(phone, /(?<!Undo )Mark Done/).click();
+  await expect(text(office, "Completed")).toBeVisible();
+});
+
+test("a block reaches the owner, who clears it and reassigns the task", async ({ workshop, open }) => {
+  const { fitter, assign } = await aJob(workshop);
+  await workshop.hire("Mia");
+  const task = await assign();
+  const office = await open(workshop.owner, `/tasks/${task.id}`);
+  const phone = await open(fitter, `/tasks/${task.id}`);
+
+  await phone.getByRole("textbox", { name: "Note" }).fill("Not sent yet");
+  await button(phone, "I'm blocked").click();
+  await button(phone, "Tell the owner").click();
+  await expect(text(phone, "Say in the note why the task is blocked.")).toBeVisible();
+  await phone.getByRole("textbox", { name: "What is stopping you?" }).fill("The glass has not come");
+  await button(phone, "Tell the owner").click();
+  await expect(text(office, "Blocked: The glass has not come")).toBeVisible();
+
+  await button(office, "No longer blocked").click();
+  await expect(button(phone, "I'm blocked")).toBeVisible();
+  await expect(phone.getByRole("textbox", { name: "Note" })).toHaveValue("Not sent yet");
+
+  await button(office, "Edit task").click();
+  await button(office, "Assignee: Finn").click();
+  await office.getByRole("radio", { name: /Mia/ }).click();
+  await button(office, "Save").click();
+  await expect(text(phone, "This task has been given to someone else.")).toBeVisible();
+});
+
+test("a measured size reaches the maker", async ({ workshop, open }) => {
+  const { fitter, assign } = await aJob(workshop);
+  const maker = await workshop.hire("Mia");
+  const measuring = await assign({ title: "Measure on site" });
+  const bench = await open(maker, "/tasks");
+  await expect(text(bench, "No tasks yet")).toBeVisible();
+  await assign({ title: "Make", assigneeId: maker.id });
+  await button(bench, /Make/).click();
+
+  const phone = await open(fitter, `/tasks/${measuring.id}`);
+  await button(phone, "Measure Kitchen window").click();
+  await phone.getByRole("textbox", { name: "Width (mm)" }).fill("1185");
+  await button(phone, "Save size").click();
+  await expect(text(bench, "1185 × 1500 mm measured")).toBeVisible();
+  await expect(text(bench, "Quoted 1200 × 1500 mm")).toBeVisible();
+});
