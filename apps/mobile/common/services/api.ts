@@ -1,4 +1,4 @@
-import type { ErrorBody } from "@bqs/domain/common";
+import { MINUTE_MS, type ErrorBody } from "@bqs/domain/common";
 import { create, isAxiosError, type Method } from "axios";
 import { randomUUID } from "expo-crypto";
 import { t } from "i18next";
@@ -53,22 +53,24 @@ async function request<Reply>(
   }
 }
 
-/** The keys of writes that got no answer. Trying one again reuses its key, so it cannot count twice. */
-const unanswered = new Map<string, string>();
+/** Writes that got no answer. Trying one again soon reuses its key, so it cannot count twice. */
+const unanswered = new Map<string, { key: string; until: number }>();
+const SAME_ATTEMPT_MS = 15 * MINUTE_MS;
 const WRITE_RETRIES = 2;
 
 const write =
   (method: Method) =>
   async <Reply = void>(path: string, data: unknown = {}): Promise<Reply> => {
     const identity = JSON.stringify([method, path, data]);
-    const key = unanswered.get(identity) ?? randomUUID();
+    const earlier = unanswered.get(identity);
+    const key = earlier && earlier.until > Date.now() ? earlier.key : randomUUID();
     for (let failures = 0; ; failures++) {
       unanswered.delete(identity);
       try {
         return await request<Reply>(method, path, { data, key });
       } catch (error) {
         if (!(error instanceof ApiError) || !error.isPassing) throw error;
-        unanswered.set(identity, key);
+        unanswered.set(identity, { key, until: Date.now() + SAME_ATTEMPT_MS });
         if (failures === WRITE_RETRIES) throw error;
         await new Promise((resume) => setTimeout(resume, backOffMs(failures)));
       }

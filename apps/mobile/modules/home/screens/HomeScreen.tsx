@@ -1,0 +1,31 @@
+import type { Home } from "@bqs/domain/home";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Loaded, Page } from "@/common/components";
+import { useFormats, useServerData, useUser } from "@/common/services";
+import { TodaysTasks } from "@/modules/tasks";
+import { OwnerOverview } from "../components/OwnerOverview";
+
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { role, name } = useUser();
+  const { day, today } = useFormats();
+  return (
+    <Page
+      title={role === "owner" ? t("home.ownerTitle") : t("home.greeting", { name })}
+      subtitle={day(today(), "EEEE, d MMM yyyy")}
+    >
+      <Loaded query={useServerData<Home>("/home")}>
+        {(home) =>
+          home.role === "owner" ? (
+            <OwnerOverview home={home} />
+          ) : (
+            <>
+              <TodaysTasks tasks={home.todaysTasks} />
+            </>
+          )
+        }
+      </Loaded>
+    </Page>
+  );
+}
