@@ -1,1 +1,21 @@
-export default {} as const;
+export default {
+  status: { pending: "Pending", approved: "Approved", rejected: "Rejected", cancelled: "Cancelled" },
+  types: { sick: "Sick", casual: "Casual", unpaid: "Unpaid" },
+  days_one: "{{count}} day",
+  days_other: "{{count}} days",
+  request: "Request leave",
+  send: "Send request",
+  sent: "Request sent",
+  from: "First day",
+  to: "Last day",
+  type: "Type",
+  reason: "Reason",
+  approve: "Approve",
+  reject: "Reject",
+  rejectTitle: "Reject this request?",
+  cancel: "Cancel leave",
+  cancelTitle: "Cancel this leave?",
+  keep: "Keep it",
+  empty: "No leave requests",
+  emptyHint: "Your team's requests arrive here for you to approve.",
+} as const;

@@ -20,7 +20,7 @@ export const PLACES = {
 
 export type Place = keyof typeof PLACES;
 
-const OWNER_ONLY = ["workload", "settings/steps"];
+const OWNER_ONLY = ["workload", "settings/steps", "settings/business"];
 
 export const addressOf = (place: Place): string => (place === "index" ? "/" : `/${place}`);
 

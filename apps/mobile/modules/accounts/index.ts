@@ -1,0 +1,1 @@
+export { usePasswordInput } from "./components/credentials";

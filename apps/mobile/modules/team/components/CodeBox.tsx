@@ -1,0 +1,47 @@
+import { setStringAsync } from "expo-clipboard";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ActionButton, Col, Row, showToast, Txt } from "@/common/components";
+import { shareText } from "@/common/platform/shareText";
+import { radius, space, themedStyles } from "@/common/theme";
+
+interface Props {
+  code: string;
+  hint: string;
+  /** What Share sends. */
+  message: string;
+}
+
+/** A code to read out, copy or share. */
+export function CodeBox({ code, hint, message }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  async function copy(): Promise<void> {
+    if (await setStringAsync(code)) showToast(t("common.copied"));
+  }
+  return (
+    <Col>
+      <Col style={styles.box}>
+        <Txt type="hero" color="brand" center selectable style={{ letterSpacing: space.xs }}>
+          {code}
+        </Txt>
+      </Col>
+      <Txt type="small" color="softInk">
+        {hint}
+      </Txt>
+      <Row>
+        <ActionButton grow kind="soft" icon="copy-outline" label={t("team.copy")} onPress={copy} />
+        <ActionButton
+          grow
+          icon="share-outline"
+          label={t("team.share")}
+          onPress={() => void shareText(message)}
+        />
+      </Row>
+    </Col>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  box: { backgroundColor: colors.tint, borderRadius: radius.sm, padding: space.sm },
+}));
