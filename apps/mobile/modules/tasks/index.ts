@@ -1,3 +1,4 @@
+export { CoveredLinesField } from "./components/CoveredLinesField";
 export { HandOverSheet } from "./components/HandOverSheet";
 export { OpeningList } from "./components/OpeningList";
 export { PersonPicker } from "./components/PersonPicker";

@@ -3,10 +3,11 @@ import { plannedTask, type Task } from "@bqs/domain/tasks";
 import { useState, type ReactElement } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { ActionButton, Chip, Row, Sheet } from "@/common/components";
-import { DateField, FieldFrame, FormProblem, PickerBox, TextField, useSchemaForm } from "@/common/forms";
+import { ActionButton, Row, Sheet } from "@/common/components";
+import { DateField, FormProblem, PickerBox, TextField, useSchemaForm } from "@/common/forms";
 import { useFormats, useServerData, useWrite } from "@/common/services";
 import { taskService } from "../hooks/useTasks";
+import { CoveredLinesField } from "./CoveredLinesField";
 import { PersonPicker } from "./PersonPicker";
 
 interface Props {
@@ -27,14 +28,10 @@ export function TaskSheet({ projectId, task, onClose }: Props): ReactElement {
     lineIds: task?.lineIds ?? null,
   });
   const assignee = useController({ control, name: "assigneeId" });
-  const covered = useController({ control, name: "lineIds" }).field;
   const dueDate = useWatch({ control, name: "dueDate" });
   const [assigneeName, setAssigneeName] = useState(task?.assigneeName);
   const [picking, setPicking] = useState(false);
 
-  const chosen = covered.value ?? [];
-  const toggle = (id: string): void =>
-    covered.onChange(chosen.includes(id) ? chosen.filter((other) => other !== id) : [...chosen, id]);
   const save = submit((values) =>
     (task ? taskService.change(task.id, values) : taskService.add({ ...values, projectId })).then(onClose),
   );
@@ -70,21 +67,7 @@ export function TaskSheet({ projectId, task, onClose }: Props): ReactElement {
         error={assignee.fieldState.error?.message}
         onPress={() => setPicking(true)}
       />
-      {lines && lines.length > 1 && (
-        <FieldFrame label={t("tasks.fields.lines")} hint={t("tasks.linesHint")}>
-          <Row wrap gap="xs">
-            {lines.map(({ id, description }) => (
-              <Chip
-                key={id}
-                role="checkbox"
-                label={description.slice(0, 30)}
-                selected={chosen.includes(id)}
-                onPress={() => toggle(id)}
-              />
-            ))}
-          </Row>
-        </FieldFrame>
-      )}
+      <CoveredLinesField control={control} lines={lines} />
       <FormProblem control={control} />
       {picking && (
         <PersonPicker
