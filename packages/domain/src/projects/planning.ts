@@ -1,4 +1,4 @@
-import { addDays, fold, isoWeekday, type Day } from "../common";
+import { addDays, eachDay, fold, isoWeekday, type Day } from "../common";
 import type { Step } from "../settings";
 
 /** The day that lies `count` working days after `start`. Never a day off. */
@@ -12,17 +12,19 @@ export function addWorkingDays(start: Day, count: number, daysOff: readonly numb
   return day;
 }
 
+/** How many working days follow `start`, up to and including `due`. */
+export function workingDaysUntil(start: Day, due: Day, daysOff: readonly number[]): number {
+  return eachDay(addDays(start, 1), due).filter((day) => !daysOff.includes(isoWeekday(day))).length;
+}
+
 /** Keeps a due date as many working days from the new start as it was from the old one. */
 export function followStart(due: Day, from: Day, to: Day, daysOff: readonly number[]): Day {
-  let count = 0;
-  for (let day = addDays(from, 1); day <= due; day = addDays(day, 1)) {
-    if (!daysOff.includes(isoWeekday(day))) count += 1;
-  }
-  return addWorkingDays(to, count, daysOff);
+  return addWorkingDays(to, workingDaysUntil(from, due, daysOff), daysOff);
 }
 
 export interface Candidate {
   id: string;
+  name: string;
   openTasks: number;
   /** Titles of the tasks that they have finished. */
   hasDone: readonly string[];
@@ -35,17 +37,18 @@ export interface PlanningFacts {
   daysOff: readonly number[];
   /** Active employees. The earlier one wins a tie. */
   employees: readonly Candidate[];
-  ownerId: string;
+  owner: { id: string; name: string };
 }
 
 export interface SuggestedTask {
   title: string;
   dueDate: Day;
   assigneeId: string;
+  assigneeName: string;
 }
 
 /** Gives each step to the least busy employee who is at work that day, preferring those who know it. */
-export function suggestTasks({ steps, start, daysOff, employees, ownerId }: PlanningFacts): SuggestedTask[] {
+export function suggestTasks({ steps, start, daysOff, employees, owner }: PlanningFacts): SuggestedTask[] {
   const people = employees.map((person) => ({
     ...person,
     knows: new Set(person.hasDone.map((title) => fold(title))),
@@ -58,6 +61,7 @@ export function suggestTasks({ steps, start, daysOff, employees, ownerId }: Plan
     const practised = atWork.filter(({ knows }) => knows.has(fold(title)));
     const [chosen] = (practised.length > 0 ? practised : atWork).sort((a, b) => a.openTasks - b.openTasks);
     if (chosen) chosen.openTasks += 1;
-    return { title, dueDate, assigneeId: chosen?.id ?? ownerId };
+    const { id, name } = chosen ?? owner;
+    return { title, dueDate, assigneeId: id, assigneeName: name };
   });
 }

@@ -11,10 +11,19 @@ export const projectFields = z.object({
 });
 export type ProjectFields = z.output<typeof projectFields>;
 
-export const planInput = projectFields.extend({ tasks: field.list("Tasks", plannedTask, LIMITS.tasks) });
-export type PlanInput = z.output<typeof planInput>;
+const draftTask = plannedTask.extend({ assigneeName: z.string() });
+export type DraftTask = z.output<typeof draftTask>;
 
-export const newProject = planInput.partial().extend({ quotationId: field.id("Quotation") });
+/** A plan while the owner edits it. */
+export const planDraft = projectFields.extend({ tasks: field.list("Tasks", draftTask, LIMITS.tasks) });
+export type PlanDraft = z.output<typeof planDraft>;
+
+export const newProject = projectFields
+  .partial()
+  .extend({
+    quotationId: field.id("Quotation"),
+    tasks: field.list("Tasks", plannedTask, LIMITS.tasks).optional(),
+  });
 export type NewProject = z.output<typeof newProject>;
 
 export const projectChanges = projectFields
@@ -87,7 +96,9 @@ export const plan = z.object({
   clientName: z.string(),
   quotationNumber: z.string().nullable(),
   startDate: z.string(),
-  tasks: z.array(z.object({ title: z.string(), dueDate: z.string(), assigneeId: z.string() })),
+  tasks: z.array(
+    z.object({ title: z.string(), dueDate: z.string(), assigneeId: z.string(), assigneeName: z.string() }),
+  ),
   materials: z.array(material),
   lines: z.array(z.object({ id: z.string(), description: z.string() })),
   /** Set once the quotation has been planned. */

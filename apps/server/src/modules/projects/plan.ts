@@ -9,6 +9,7 @@ async function candidates({ db, caller, today }: ReadContext): Promise<Candidate
     .selectFrom("users")
     .select(({ selectFrom, fn }) => [
       "id",
+      "name",
       selectFrom("tasks")
         .innerJoin("projects", "projects.id", "tasks.projectId")
         .whereRef("tasks.assigneeId", "=", "users.id")
@@ -55,7 +56,7 @@ export async function suggestPlan(context: ReadContext, quotationId: string): Pr
     clientName: order.clientName,
     quotationNumber: order.number,
     startDate: context.today,
-    tasks: suggestTasks({ steps, daysOff, employees, start: context.today, ownerId: context.caller.id }),
+    tasks: suggestTasks({ steps, daysOff, employees, start: context.today, owner: context.caller }),
     materials: await previewMaterials(context, stockLines(order)),
     lines: order.lines,
     projectId: order.projectId,

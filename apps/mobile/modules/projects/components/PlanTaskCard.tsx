@@ -1,0 +1,69 @@
+import type { DraftTask } from "@bqs/domain/projects";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Card, Icon, IconButton, Row, Touchable, Txt } from "@/common/components";
+import { useFormats } from "@/common/services";
+import { radius, size, space, themedStyles } from "@/common/theme";
+
+interface Props {
+  task: DraftTask;
+  onEdit(): void;
+  onReassign(): void;
+  onMoveUp?(): void;
+}
+
+export function PlanTaskCard({ task, onEdit, onReassign, onMoveUp }: Props): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const styles = useStyles();
+  const { title, dueDate, assigneeName: name, lineIds } = task;
+  const lines = lineIds?.length ? ` · ${t("projects.plan.lineCount", { count: lineIds.length })}` : "";
+  return (
+    <Card edge="brand" style={styles.card}>
+      <Row gap="xs">
+        <Touchable label={t("projects.plan.editNamed", { title })} onPress={onEdit} style={styles.text}>
+          <Row gap="xs">
+            <Txt type="strong" numberOfLines={2}>
+              {title}
+            </Txt>
+            <Icon name="create-outline" size={16} />
+          </Row>
+          <Txt type="small" color="softInk">
+            {t("projects.plan.due", { day: formats.day(dueDate, "EEE d MMM") }) + lines}
+          </Txt>
+        </Touchable>
+        <Touchable
+          label={t("projects.plan.changeAssignee", { title, name })}
+          onPress={onReassign}
+          style={styles.person}
+        >
+          <Txt type="label" color="brand" numberOfLines={2}>
+            {name}
+          </Txt>
+          <Icon name="chevron-down" color="brand" size={16} />
+        </Touchable>
+        <IconButton
+          icon="arrow-up"
+          label={t("projects.plan.moveUp", { title })}
+          disabled={!onMoveUp}
+          onPress={() => onMoveUp?.()}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: { paddingRight: space.xs },
+  text: { flex: 1, minWidth: 0, minHeight: size.target, justifyContent: "center" },
+  person: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.xs,
+    maxWidth: "36%",
+    minHeight: size.target,
+    paddingHorizontal: space.md,
+    borderRadius: radius.lg,
+    backgroundColor: colors.brandSoft,
+  },
+}));

@@ -1,0 +1,20 @@
+import type { NewProject, Plan, ProjectChanges, ProjectDetail } from "@bqs/domain/projects";
+import type { Business, Step } from "@bqs/domain/settings";
+import type { Workload } from "@bqs/domain/tasks";
+import type { UseQueryResult } from "@tanstack/react-query";
+import { api, useServerData } from "@/common/services";
+
+export const projectService = {
+  create: (project: NewProject): Promise<ProjectDetail> => api.post("/projects", project),
+  change: (id: string, changes: ProjectChanges): Promise<ProjectDetail> =>
+    api.patch(`/projects/${id}`, changes),
+  shift: (id: string, days: number): Promise<ProjectDetail> => api.post(`/projects/${id}/shift`, { days }),
+  saveSteps: (steps: Step[]): Promise<Business> => api.patch("/settings", { steps }),
+};
+
+export const useProject = (id: string): UseQueryResult<ProjectDetail> => useServerData(`/projects/${id}`);
+
+export const usePlan = (quotationId: string): UseQueryResult<Plan> =>
+  useServerData(`/quotations/${quotationId}/plan`);
+
+export const usePeople = (): UseQueryResult<Workload> => useServerData("/workload");
