@@ -7,7 +7,8 @@ import { Txt } from "./Txt";
 
 type ToastTone = "success" | "danger";
 
-const useToast = createToastHook(View, undefined);
+// Without a second wrapper the library never removes a toast.
+const useToast = createToastHook(View, View);
 let host: ReturnType<typeof useToast> | undefined;
 
 export function showToast(message: string, tone: ToastTone = "success"): void {
