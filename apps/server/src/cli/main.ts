@@ -1,6 +1,6 @@
 import { Command, InvalidArgumentError, Option } from "commander";
 import envPaths from "env-paths";
-import { version } from "../../../../package.json" with { type: "json" };
+import manifest from "../../../../package.json" with { type: "json" };
 import { describeFailure } from "./failure";
 import { printResetCode } from "./resetCode";
 import { serve } from "./serve";
@@ -16,7 +16,7 @@ const dataOption = new Option("--data <dir>", "the database's folder").default(
   envPaths("bqs", { suffix: "" }).data,
 );
 
-const program = new Command("bqs").description("The server of Business Quotation Staff").version(version);
+const program = new Command("bqs").description("The server of Business Quotation Staff").version(manifest.version);
 program
   .command("serve")
   .description("serve the API and the web app")
