@@ -16,7 +16,9 @@ const dataOption = new Option("--data <dir>", "the database's folder").default(
   envPaths("bqs", { suffix: "" }).data,
 );
 
-const program = new Command("bqs").description("The server of Business Quotation Staff").version(manifest.version);
+const program = new Command("bqs")
+  .description("The server of Business Quotation Staff")
+  .version(manifest.version);
 program
   .command("serve")
   .description("serve the API and the web app")
