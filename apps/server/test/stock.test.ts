@@ -41,6 +41,7 @@ describe("stock items", () => {
     const seller = await hire("Sam", { canSell: true });
     const offered = { id: item.id, name: "Oak door", category: "door", unit: "pcs", price: 150, free: 5 };
     expect(await seller.get("/stock-items")).toEqual({ items: [offered], nextCursor: null });
+    expect((await seller.get("/stock-items?low=true")).items).toEqual([offered]);
     expect(await levelsOf(seller, item)).toEqual(offered);
     expect((await moveStock(seller, item, "out", 1)).status).toBe(403);
     expect((await (await hire("Finn")).send("GET", "/stock-items")).status).toBe(403);

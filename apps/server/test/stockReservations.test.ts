@@ -1,5 +1,6 @@
 import fc from "fast-check";
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, vi } from "vitest";
+import { listenAs } from "./support/live";
 import { aServer, aWorkshop } from "./support/server";
 import { aJobNeeding, anItem, levelsOf, lowStockAlerts, moveStock } from "./support/stock";
 
@@ -46,6 +47,21 @@ describe("reservations", () => {
       qtyAfter: 5,
     });
     expect(await job.materials()).toMatchObject([{ issued: 4, remaining: 0 }]);
+  });
+
+  it("tells a task's assignee when the project's materials change", async () => {
+    const { app, owner, hire } = await aWorkshop();
+    const [item, fitter] = [await anItem(owner, { qty: 10 }), await hire("Finn")];
+    const job = await aJobNeeding(owner, [[item, 4]]);
+    await owner.post("/tasks", {
+      projectId: job.id,
+      title: "Seal",
+      assigneeId: fitter.id,
+      dueDate: "2027-01-21",
+    });
+    const heard = await listenAs(app, fitter);
+    await moveStock(owner, item, "out", 1, { projectId: job.id });
+    await vi.waitFor(() => expect(heard.resources).toEqual(["tasks"]));
   });
 
   it("settles all or nothing, alerts once, and reserves nothing on reopening", async () => {

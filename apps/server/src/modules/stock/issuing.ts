@@ -46,4 +46,18 @@ export async function issueToProject(
     .values({ projectId, itemId, planned, issued })
     .onConflict((clash) => clash.columns(["projectId", "itemId"]).doUpdateSet({ planned, issued }))
     .execute();
+  await announceMaterials(context, projectId);
+}
+
+/** A project's materials also show on each of its tasks. */
+export async function announceMaterials(context: WriteContext, projectId: string): Promise<void> {
+  const tasks = await context.db
+    .selectFrom("tasks")
+    .select("assigneeId")
+    .distinct()
+    .where("projectId", "=", projectId)
+    .execute();
+  context.changed("tasks", ...tasks.map(({ assigneeId }) => assigneeId));
+  context.changed("stock-items");
+  context.changed("projects");
 }

@@ -9,6 +9,7 @@ import {
 } from "@bqs/domain/stock";
 import type { ReadContext, WriteContext } from "../../common/context";
 import { notFound } from "../../common/errors";
+import { announceMaterials } from "./issuing";
 import { itemsAmong } from "./itemQueries";
 import { recordBatch } from "./moves";
 import { reservationsOn } from "./reservations";
@@ -100,7 +101,7 @@ export async function settleMaterials(
     .set((row) => ({ planned: row.ref("issued") }))
     .where("projectId", "=", projectId)
     .execute();
-  announce(context);
+  await announceMaterials(context, projectId);
 }
 
 /** Replaces the whole plan. What has been issued stays. */
@@ -129,10 +130,5 @@ async function storePlan(
       )
       .execute();
   }
-  announce(context);
-}
-
-function announce(context: WriteContext): void {
-  context.changed("stock-items");
-  context.changed("projects");
+  await announceMaterials(context, projectId);
 }

@@ -36,8 +36,9 @@ function itemRoutes(router: Router): void {
       reply: stockItemPage.or(offeredPage),
     },
     async (context, { query }) => {
-      const page = await listItems(context, query);
-      return context.caller.role === "owner" ? page : offeredPage.parse(page);
+      if (context.caller.role === "owner") return listItems(context, query);
+      // These filters would tell a seller about the reorder levels.
+      return offeredPage.parse(await listItems(context, { ...query, low: undefined, toBuy: undefined }));
     },
   );
   router.read(
