@@ -129,3 +129,28 @@ it("hints a send to sellers' open screens", async () => {
   await owner.post(at(draft, "send"));
   await vi.waitFor(() => expect(heard.resources).toEqual(expect.arrayContaining(["quotations", "clients"])));
 });
+
+it("names its project and its invoice until that is void", async () => {
+  const { owner } = await aWorkshop();
+  const confirmed = await aConfirmedQuotation(owner);
+  const project = await owner.post("/projects", { quotationId: confirmed.id });
+  const invoice = await owner.post("/invoices", { quotationId: confirmed.id });
+  expect(await owner.get(at(confirmed))).toMatchObject({ projectId: project.id, invoiceId: invoice.id });
+  expect(await owner.get("/quotations?unplanned=true")).toMatchObject({
+    items: [],
+    counts: { unplanned: 0 },
+  });
+  await owner.post(`/invoices/${invoice.id}/void`, { reason: "Wrong address" });
+  expect((await owner.get(at(confirmed))).invoiceId).toBeNull();
+});
+
+it("takes only its own business's items, and stays editable once one is deleted", async () => {
+  const { owner, addWorkshop } = await aWorkshop();
+  const { id: itemId } = await owner.post("/stock-items", { name: "Oak door", category: "door" });
+  const lines = [{ ...DOOR, itemId }];
+  const { owner: other } = await addWorkshop();
+  expect(await other.send("PATCH", at(await aDraft(other)), { lines })).toBeRefused(/stock item/, 404);
+  const draft = await aDraft(owner, { lines });
+  await owner.delete(`/stock-items/${itemId}`);
+  expect((await owner.patch(at(draft), { lines: draft.lines, taxPct: 10 })).total).toBe(330);
+});

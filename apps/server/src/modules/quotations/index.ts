@@ -1,3 +1,3 @@
-export { checkLineItems, priceLines, storedTotals, toLine, toLineRow, type LineRow } from "./lines";
-export { getQuotation, listQuotations } from "./queries";
+export { checkLineItems, priceLines, storedTotals, toLine, toLineRow } from "./lines";
+export { getQuotation } from "./queries";
 export { markWithdrawn } from "./status";
