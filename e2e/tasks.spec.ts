@@ -71,6 +71,6 @@ test("a measured size reaches the maker", async ({ workshop, open }) => {
   await button(phone, "Measure Kitchen window").click();
   await phone.getByRole("textbox", { name: "Width (mm)" }).fill("1185");
   await button(phone, "Save size").click();
-  await expect(text(bench, "1185 × 1500 mm measured")).toBeVisible();
+  await expect(text(bench, "1185 × 1500 mm")).toBeVisible();
   await expect(text(bench, "Quoted 1200 × 1500 mm")).toBeVisible();
 });

@@ -20,19 +20,22 @@ export function OpeningList({ lines, onMeasure }: Props): ReactElement {
         const { widthMm, heightMm } = line.measured ?? line;
         const isQuoted = line.widthMm !== null || line.heightMm !== null;
         const quoted = t("tasks.size", { widthMm: line.widthMm ?? "?", heightMm: line.heightMm ?? "?" });
-        const differs = differsFromQuote(line);
         return (
           <Row key={line.id} gap="md">
             <OpeningSketch widthMm={widthMm} heightMm={heightMm} size={56} />
             <Col gap="hair" grow>
               <Txt type="label">{`${formats.number(line.qty)} × ${line.description}`}</Txt>
-              {line.measured && (
-                <Txt type="strong">{t("tasks.measuredAs", { size: t("tasks.size", line.measured) })}</Txt>
+              {(line.measured || isQuoted) && (
+                <Txt type="strong">{line.measured ? t("tasks.size", line.measured) : quoted}</Txt>
               )}
-              {isQuoted && !line.measured && <Txt type="strong">{quoted}</Txt>}
-              {isQuoted && line.measured && (
-                <Txt type="small" color={differs ? "warning" : "softInk"}>
-                  {differs ? t("tasks.quotedAs", { size: quoted }) : t("tasks.asQuoted")}
+              {line.measured && (
+                <Txt type="small" color="success">
+                  {t("tasks.measuredOnSite")}
+                </Txt>
+              )}
+              {differsFromQuote(line) && (
+                <Txt type="small" color="warning">
+                  {t("tasks.quotedAs", { size: quoted })}
                 </Txt>
               )}
             </Col>
