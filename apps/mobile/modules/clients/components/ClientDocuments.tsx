@@ -22,7 +22,7 @@ const STATUS_TONES = {
   active: "brand",
   completed: "success",
   cancelled: "neutral",
-  unpaid: "danger",
+  unpaid: "brand",
   partly_paid: "warning",
   paid: "success",
   void: "neutral",

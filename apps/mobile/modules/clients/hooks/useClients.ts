@@ -7,8 +7,7 @@ import type {
   LeadStatus,
 } from "@bqs/domain/clients";
 import type { UseQueryResult } from "@tanstack/react-query";
-import { api, useServerData, useServerList } from "@/common/services";
-import type { ServerList } from "@/common/services/queries";
+import { api, useServerData, useServerList, type ServerList } from "@/common/services";
 
 export function useClients(filters: {
   q: string;
