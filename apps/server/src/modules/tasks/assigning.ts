@@ -120,7 +120,9 @@ async function handOver(context: WriteContext, tasks: readonly Task[], assigneeI
 export async function changeTask(context: WriteContext, id: string, changes: TaskChanges): Promise<Task> {
   const task = await getTask(context, id);
   const { title = task.title, archived = task.archived, assigneeId, dueDate, position, lineIds } = changes;
-  if (lineIds) requireLines(await openingsOf(context, task.projectId), lineIds);
+  // A changed order may have dropped a line that the task already covers.
+  const addedLines = lineIds?.filter((lineId) => !task.lineIds?.includes(lineId));
+  if (addedLines) requireLines(await openingsOf(context, task.projectId), addedLines);
   if (task.archived && !archived) requireRoom((await tasksOfProject(context, task.projectId)).length + 1);
   await context.db
     .updateTable("tasks")
