@@ -33,7 +33,7 @@ export function LineSummary({ line }: { line: TypedLine }): ReactElement {
         <Txt type="strong">{line.description}</Txt>
         {width || height ? (
           <Txt type="small" color="softInk">
-            {t(`quotations.lines.${sizeKey}`, { width, height })}
+            {t(`quotations.lines.${sizeKey}`, { width: width ?? 0, height: height ?? 0 })}
           </Txt>
         ) : null}
         <Row between wrap>

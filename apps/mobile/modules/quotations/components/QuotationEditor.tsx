@@ -19,16 +19,16 @@ export function QuotationEditor({
   clientId?: string;
 }): ReactElement {
   const { t } = useTranslation();
-  const { form, busyWith, isOvertaken, save, share, takeTheirs, keepMine } = useQuotationForm(
+  const { form, latest, busyWith, isOvertaken, save, share, takeTheirs, keepMine } = useQuotationForm(
     stored,
     clientId,
   );
   const { control, formState } = form;
-  const locked = stored !== undefined && isLocked(stored.status);
+  const locked = latest !== undefined && isLocked(latest.status);
   // Unsaved typing stays on screen even when someone else locks the quotation.
-  if (locked && !formState.isDirty) return <LockedQuotation quotation={stored} />;
+  if (locked && !formState.isDirty) return <LockedQuotation quotation={latest} />;
 
-  const untouched = formState.isDirty ? undefined : stored;
+  const untouched = formState.isDirty ? undefined : latest;
   const awaitsAnswer = untouched?.status === "sent";
   const footer = (
     <>
@@ -68,8 +68,8 @@ export function QuotationEditor({
     </>
   );
   return (
-    <QuotationPage quotation={stored} footer={footer}>
-      {stored?.changedSinceShared && <Notice text={t("quotations.changedSinceShared")} />}
+    <QuotationPage quotation={latest} footer={footer}>
+      {latest?.changedSinceShared && <Notice text={t("quotations.changedSinceShared")} />}
       <ClientField control={control} name="clientId" />
       <LinesEditor control={control} />
       <Row top>

@@ -18,6 +18,8 @@ type Work = "save" | "share";
 
 interface QuotationForm {
   form: SchemaForm<QuotationInput, QuotationInput>;
+  /** The newest version known: just after a save, the server's last answer to a read is older. */
+  latest: Quotation | undefined;
   busyWith: Work | undefined;
   /** Someone else has stored a newer version than the one being typed over. */
   isOvertaken: boolean;
@@ -96,6 +98,7 @@ export function useQuotationForm(stored: Quotation | undefined, clientId = ""): 
 
   return {
     form,
+    latest: stored?.id === base?.id && stored && base && base.version > stored.version ? base : stored,
     busyWith,
     isOvertaken: isBehind && isDirty,
     save: form.submit((values) => perform("save", values)),
