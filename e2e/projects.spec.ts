@@ -32,7 +32,7 @@ test("the owner reshapes a plan before assigning it", async ({ workshop: { owner
   await button(page, "Remove").click();
   await button(page, "Edit Make").click();
   await page.getByRole("textbox", { name: "Task", exact: true }).fill("Build");
-  await button(page, "Make one task per line").click();
+  await button(page, "Make one task per opening").click();
   await button(page, "Move Build: Sash window up").click();
   await button(page, "Fit goes to Ben. Change").click();
   await page.getByRole("radio", { name: /Olive/ }).click();
@@ -47,6 +47,22 @@ test("the owner reshapes a plan before assigning it", async ({ workshop: { owner
     { title: "Build: Oak door", dueDate: "2027-01-20", lineIds: [expect.any(String)] },
     { title: "Fit", assigneeName: "Olive", dueDate: "2027-01-23" },
   ]);
+});
+
+test("the owner adds, archives and restores a task", async ({ workshop: { owner }, open }) => {
+  const project = await aProject(owner);
+  const page = await open(owner, `/projects/${project.id}`);
+  await button(page, "Add task").click();
+  await page.getByRole("dialog").getByRole("textbox").first().fill("Seal");
+  await page.getByRole("button", { name: /^Assign/ }).click();
+  await page.getByRole("radio", { name: /Olive/ }).click();
+  await button(page, "Save").click();
+  await button(page, "Edit or reassign Seal").click();
+  await button(page, "Archive").click();
+  await expect(shown(page, "0 of 1 task done")).toBeVisible();
+  await page.getByRole("button", { name: /^Seal/ }).click();
+  await button(page, "Restore").click();
+  await expect(shown(page, "0 of 2 tasks done")).toBeVisible();
 });
 
 test("a changed order takes over the running project, which can be cancelled and reopened", async ({

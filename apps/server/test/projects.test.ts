@@ -37,6 +37,20 @@ describe("the list of projects", () => {
   });
 });
 
+describe("what Home hears of projects", () => {
+  it("names what waits to be planned or settled, and what is short", async () => {
+    const { owner, project, item } = await aStockedJob();
+    await finishTask(owner, project.tasks[0]);
+    const large = await aProject(owner, { lines: [{ ...DOOR, itemId: item.id, qty: 9 }] });
+    const { id } = await aConfirmedQuotation(owner);
+    expect((await owner.get("/home")).projects).toEqual({
+      toPlan: { count: 1, items: [{ id, number: "Q-0003", clientName: "Ada Byrne", total: 300 }] },
+      toSettle: { count: 1, items: [{ id: project.id, title: project.title }] },
+      short: { count: 1, items: [{ id: large.id, title: large.title }] },
+    });
+  });
+});
+
 describe("a project's status", () => {
   it("stays open once reopened, until the owner completes it", async () => {
     const { owner, project } = await aStockedJob();
@@ -117,6 +131,17 @@ describe("a job that changes", () => {
     });
     expect((await owner.get(`/quotations/${project.quotationId}`)).withdrawnAt).not.toBeNull();
     expect((await owner.get("/projects")).counts.toPlan).toBe(0);
+  });
+
+  it("lets a task be edited after the changed order dropped its line", async () => {
+    const { owner } = await aWorkshop();
+    const project = await aProject(owner, { lines: [DOOR, DOOR] });
+    const lineIds = [project.lines[1].id];
+    const taskPath = `/tasks/${project.tasks[0].id}`;
+    await owner.patch(taskPath, { lineIds });
+    const order = await aChangedOrder(owner, project.quotationId, ([first]) => [first]);
+    await owner.patch(`/projects/${project.id}`, { quotationId: order.id });
+    expect((await owner.patch(taskPath, { title: "Collect", lineIds })).title).toBe("Collect");
   });
 
   it("refuses an unrelated quotation as a replacement", async () => {

@@ -18,12 +18,10 @@ export type DraftTask = z.output<typeof draftTask>;
 export const planDraft = projectFields.extend({ tasks: field.list("Tasks", draftTask, LIMITS.tasks) });
 export type PlanDraft = z.output<typeof planDraft>;
 
-export const newProject = projectFields
-  .partial()
-  .extend({
-    quotationId: field.id("Quotation"),
-    tasks: field.list("Tasks", plannedTask, LIMITS.tasks).optional(),
-  });
+export const newProject = projectFields.partial().extend({
+  quotationId: field.id("Quotation"),
+  tasks: field.list("Tasks", plannedTask, LIMITS.tasks).optional(),
+});
 export type NewProject = z.output<typeof newProject>;
 
 export const projectChanges = projectFields
@@ -47,7 +45,6 @@ export const project = z.object({
   quotationWithdrawn: z.boolean(),
   clientId: z.string(),
   clientName: z.string(),
-  clientPhone: z.string(),
   title: z.string(),
   siteAddress: z.string(),
   instructions: z.string(),

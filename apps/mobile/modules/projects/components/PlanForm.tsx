@@ -59,7 +59,7 @@ export function PlanForm({ quotationId, plan }: { quotationId: string; plan: Pla
       ),
     { done: t("projects.plan.stepsSaved") },
   );
-  const problem = fieldState.error?.message ?? formState.errors.title?.message;
+  const problem = fieldState.error && (fieldState.error.message ?? t("projects.plan.checkTasks"));
 
   return (
     <Page

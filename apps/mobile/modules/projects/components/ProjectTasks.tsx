@@ -2,8 +2,9 @@ import type { ProjectDetail } from "@bqs/domain/projects";
 import type { Task } from "@bqs/domain/tasks";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionButton, Col, Empty, IconButton, Row } from "@/common/components";
+import { ActionButton, Col, Empty, IconButton, Row, Txt } from "@/common/components";
 import { TaskRow, TaskSheet } from "@/modules/tasks";
+import { useArchivedTasks } from "../hooks/useProjects";
 import { ShiftSheet } from "./ProjectSheets";
 
 type OpenSheet = { kind: "task"; task?: Task } | { kind: "shift" };
@@ -12,6 +13,7 @@ export function ProjectTasks({ project }: { project: ProjectDetail }): ReactElem
   const { t } = useTranslation();
   const [sheet, setSheet] = useState<OpenSheet>();
   const close = (): void => setSheet(undefined);
+  const archived = useArchivedTasks(project.id);
   const isEditable = project.status !== "cancelled";
   return (
     <Col gap="sm">
@@ -51,6 +53,14 @@ export function ProjectTasks({ project }: { project: ProjectDetail }): ReactElem
           )}
         </Row>
       )}
+      {archived.length > 0 && (
+        <Txt type="capitals" color="softInk" role="heading">
+          {t("projects.archivedTasks")}
+        </Txt>
+      )}
+      {archived.map((task) => (
+        <TaskRow key={task.id} task={task} show="assignee" onPress={() => setSheet({ kind: "task", task })} />
+      ))}
       {sheet?.kind === "task" && <TaskSheet projectId={project.id} task={sheet.task} onClose={close} />}
       {sheet?.kind === "shift" && <ShiftSheet project={project} onClose={close} />}
     </Col>

@@ -1,8 +1,8 @@
 import type { NewProject, Plan, ProjectChanges, ProjectDetail } from "@bqs/domain/projects";
 import type { Business, Step } from "@bqs/domain/settings";
-import type { Workload } from "@bqs/domain/tasks";
+import type { Task, Workload } from "@bqs/domain/tasks";
 import type { UseQueryResult } from "@tanstack/react-query";
-import { api, useServerData } from "@/common/services";
+import { api, useServerData, useServerList } from "@/common/services";
 
 export const projectService = {
   create: (project: NewProject): Promise<ProjectDetail> => api.post("/projects", project),
@@ -16,5 +16,8 @@ export const useProject = (id: string): UseQueryResult<ProjectDetail> => useServ
 
 export const usePlan = (quotationId: string): UseQueryResult<Plan> =>
   useServerData(`/quotations/${quotationId}/plan`);
+
+export const useArchivedTasks = (projectId: string): Task[] =>
+  useServerList<Task>("/tasks", { projectId, archived: true }).items;
 
 export const usePeople = (): UseQueryResult<Workload> => useServerData("/workload");

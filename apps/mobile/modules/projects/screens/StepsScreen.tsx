@@ -28,7 +28,7 @@ export function StepsScreen(): ReactElement {
       <Txt color="softInk">{t("projects.steps.hint")}</Txt>
       {fields.map(({ id }, index) => (
         <Card key={id}>
-          <Row top>
+          <Row>
             <Col style={{ flex: 3 }}>
               <TextField
                 control={control}

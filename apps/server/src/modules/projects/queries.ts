@@ -14,12 +14,7 @@ function projectsOf({ db, caller }: ReadContext) {
     .innerJoin("quotations", "quotations.id", "projects.quotationId")
     .where("projects.businessId", "=", caller.businessId)
     .selectAll("projects")
-    .select([
-      "clients.name as clientName",
-      "clients.phone as clientPhone",
-      "quotations.number as quotationNumber",
-      "quotations.withdrawnAt",
-    ]);
+    .select(["clients.name as clientName", "quotations.number as quotationNumber", "quotations.withdrawnAt"]);
 }
 type ProjectRow = InferResult<ReturnType<typeof projectsOf>>[number];
 
