@@ -1,4 +1,4 @@
-import { aJob } from "../apps/server/test/support/tasks";
+import { aJob, report } from "../apps/server/test/support/tasks";
 import { expect, test } from "./support/fixtures";
 
 const button = (page, name) => page.getByRole("button", { name });
@@ -73,4 +73,33 @@ test("a measured size reaches the maker", async ({ workshop, open }) => {
   await button(phone, "Save size").click();
   await expect(text(bench, "1185 × 1500 mm")).toBeVisible();
   await expect(text(bench, "Quoted 1200 × 1500 mm")).toBeVisible();
+});
+
+test("the owner adds a task, reads the timeline and hands some work over", async ({ workshop, open }) => {
+  const { fitter, project, assign } = await aJob(workshop);
+  const mia = await workshop.hire("Mia");
+  const making = await assign({ title: "Make" });
+  const office = await open(workshop.owner, `/projects/${project.id}`);
+
+  await button(office, "Add task").click();
+  await office.getByRole("textbox", { name: "Title" }).fill("Seal the frames");
+  await button(office, "Save").click();
+  await expect(text(office, "Assignee is required.")).toBeVisible();
+  await button(office, "Assignee").click();
+  await office.getByRole("radio", { name: /Finn/ }).click();
+  await button(office, "Save").click();
+  await expect(text(office, "Seal the frames")).toBeVisible();
+
+  await office.getByRole("tab", { name: "Timeline" }).click();
+  await expect(text(office, "No updates yet")).toBeVisible();
+  await report(fitter, making, { progress: 30, note: "Frames cut" });
+  await expect(text(office, "0 → 30%")).toBeVisible();
+
+  await office.goto(workshop.urlOf("/workload"));
+  await button(office, "Reassign").click();
+  await office.getByRole("checkbox", { name: /Make/ }).click();
+  await button(office, "Give to…").click();
+  await office.getByRole("radio", { name: /Mia/ }).click();
+  await expect(text(office, "Tasks handed over")).toBeVisible();
+  expect((await mia.get("/tasks")).items).toMatchObject([{ title: "Seal the frames" }]);
 });
