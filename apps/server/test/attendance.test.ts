@@ -146,3 +146,16 @@ describe("the list", () => {
     expect(await owner.send("GET", "/attendance?from=2026-01-01&to=2027-01-02")).toBeRefused(/366/, 400);
   });
 });
+
+it("gives the owner's Home today's counts and the pending leave", async () => {
+  const { owner, hire, checkIn } = await aWorkshopWithFitter({ now: "2027-01-06T10:00:00Z" });
+  const request = { from: "2027-01-06", to: "2027-01-06", type: "sick", reason: "Flu" };
+  await checkIn();
+  await (await hire("Gus")).post("/leave", request);
+  const { id } = await (await hire("Hal")).post("/leave", request);
+  await owner.patch(`/leave/${id}`, { status: "approved" });
+  expect(await owner.get("/home")).toMatchObject({
+    attendance: { employees: 3, present: 1, late: 1, onLeave: 1 },
+    pendingLeave: 1,
+  });
+});

@@ -1,5 +1,6 @@
 import { describe, expect, it, vi } from "vitest";
 import { listenAs } from "./support/live";
+import { aProject, finishTask } from "./support/projects";
 import { aWorkshop, PASSWORD } from "./support/server";
 
 describe("the team", () => {
@@ -75,4 +76,13 @@ describe("the team", () => {
     expect((await reset()).status).toBe(401);
     expect(await owner.send("POST", `/team/${owner.id}/reset-code`)).toBeRefused(/active employees/);
   });
+});
+
+it("counts as open only unfinished tasks of live projects", async () => {
+  const { owner } = await aWorkshop();
+  const live = await aProject(owner, { tasks: [{}, {}, {}] });
+  await finishTask(owner, live.tasks[0]);
+  await owner.patch(`/tasks/${live.tasks[1].id}`, { archived: true });
+  await owner.patch(`/projects/${(await aProject(owner)).id}`, { status: "cancelled" });
+  expect((await owner.get(`/team/${owner.id}`)).openTasks).toBe(1);
 });

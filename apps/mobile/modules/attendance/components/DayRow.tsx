@@ -29,7 +29,9 @@ export function DayRow({ title, day, onPress }: Props): ReactElement {
         ? t("attendance.workedFromTo", { from: time(day.checkIn), to: time(day.checkOut) })
         : t("attendance.checkedIn", { time: time(day.checkIn) })),
     day?.recordedOffline && t("attendance.offline"),
-    day?.editedBy && t("attendance.correctedBy", { name: day.editedByName, reason: day.editReason }),
+    day?.editedByName &&
+      day.editReason &&
+      t("attendance.correctedBy", { name: day.editedByName, reason: day.editReason }),
   ].filter(Boolean);
   return (
     <Card edge={STATUS_TONE[status]} onPress={onPress}>

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActionButton, ask, Card, Row, Tag, Txt } from "@/common/components";
 import { api, useFormats, useMay, useWrite } from "@/common/services";
-import type { Tone } from "@/common/theme";
+import { space, type Tone } from "@/common/theme";
 
 const STATUS_TONE: Record<LeaveStatus, Tone> = {
   pending: "warning",
@@ -52,7 +52,7 @@ export function LeaveCard({ leave, approving, onApprove }: Props): ReactElement 
         ].join(" · ")}
       </Txt>
       {isOwner && status === "pending" ? (
-        <Row>
+        <Row style={{ marginTop: space.xs }}>
           <ActionButton grow kind="soft" tone="danger" label={t("leave.reject")} onPress={askToReject} />
           <ActionButton grow label={t("leave.approve")} busy={approving} onPress={onApprove} />
         </Row>

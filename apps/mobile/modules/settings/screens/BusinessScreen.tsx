@@ -74,6 +74,13 @@ export function BusinessScreen(): ReactElement {
           label={t("settings.workStart")}
           hint={t("settings.workStartHint")}
         />
+        <FieldFrame
+          label={t("settings.daysOff")}
+          hint={t("settings.daysOffHint")}
+          error={daysOff.fieldState.error?.message}
+        >
+          <DaysOffPicker value={daysOff.field.value} onChange={daysOff.field.onChange} />
+        </FieldFrame>
         <TextField
           control={control}
           name="timeZone"
@@ -89,13 +96,6 @@ export function BusinessScreen(): ReactElement {
             onPress={() => setValue("timeZone", phoneZone, { shouldDirty: true, shouldValidate: true })}
           />
         ) : null}
-        <FieldFrame
-          label={t("settings.daysOff")}
-          hint={t("settings.daysOffHint")}
-          error={daysOff.fieldState.error?.message}
-        >
-          <DaysOffPicker value={daysOff.field.value} onChange={daysOff.field.onChange} />
-        </FieldFrame>
       </Section>
     </Page>
   );
