@@ -1,9 +1,7 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
-import { readContext } from "../src/common/context";
-import { unpaidSummary } from "../src/modules/invoices";
 import { anInvoice, aSale, paying } from "./support/invoices";
-import { aWorkshop, START } from "./support/server";
+import { aWorkshop } from "./support/server";
 
 const amountsIn = async (owner) => (await owner.get("/ledger")).items.map(({ amount }) => amount);
 
@@ -148,8 +146,8 @@ describe("payments", () => {
     expect(await owner.get(url)).toMatchObject({ method: "bank", amount: 400 });
   });
 
-  it("keeps ledger, reports and the unpaid total equal to the invoices, whatever happens", async () => {
-    const { addWorkshop, db } = await aWorkshop();
+  it("keeps ledger, reports and Home equal to the invoices, whatever happens", async () => {
+    const { addWorkshop } = await aWorkshop();
     const cents = (amounts) => amounts.reduce((sum, amount) => sum + Math.round(amount * 100), 0);
     const step = fc.record({
       action: fc.constantFrom("pay", "pay", "pay", "pay", "reverse", "reverse", "void"),
@@ -186,7 +184,7 @@ describe("payments", () => {
       expect(cents(standing.map(({ amount }) => amount)) / 100).toBe(paid);
       expect((await owner.get("/ledger")).totals.income).toBe(paid);
       expect((await owner.get("/reports/sales")).paymentsReceived).toBe(paid);
-      const unpaid = await unpaidSummary(readContext(db, { ...owner, timeZone: "UTC" }, new Date(START)));
+      const { unpaid } = await owner.get("/home");
       expect(unpaid.total).toBe(cents(items.map(({ balance }) => balance)) / 100);
     });
     await fc.assert(property, { seed: 8, numRuns: 12 });

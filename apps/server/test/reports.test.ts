@@ -17,6 +17,7 @@ it("files a sale under the month of its confirmation in the business's zone", as
     ],
     topItems: [{ name: "Oak door", qty: 2, total: 200 }],
   });
+  expect((await owner.get("/home")).sales).toEqual({ month: "2027-02", total: 100, count: 1 });
 });
 
 it("leaves withdrawn quotations and cancelled projects out of sales", async () => {

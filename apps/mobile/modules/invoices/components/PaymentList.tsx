@@ -25,7 +25,7 @@ export function PaymentList({ payments }: { payments: Payment[] }): ReactElement
             <Txt type="small" color="softInk">
               {day(payment.date)} · {t(`invoices.methods.${payment.method}`)}
             </Txt>
-            {payment.reversedAt ? (
+            {payment.reverseReason ? (
               <Txt type="small" color="danger">
                 {t("invoices.reversedBecause", { reason: payment.reverseReason })}
               </Txt>

@@ -59,7 +59,9 @@ function InvoiceView({ invoice }: { invoice: InvoiceDetail }): ReactElement {
   );
   return (
     <Page title={number} subtitle={t("invoices.issuedOn", { day: day(invoice.issueDate) })} footer={footer}>
-      {isVoid && <Notice tone="neutral" text={t("invoices.voidedBecause", { reason: invoice.voidReason })} />}
+      {invoice.voidReason ? (
+        <Notice tone="neutral" text={t("invoices.voidedBecause", { reason: invoice.voidReason })} />
+      ) : null}
       <Card edge={edgeOf(invoice)}>
         <Row between>
           <Txt type="capitals" color="softInk">

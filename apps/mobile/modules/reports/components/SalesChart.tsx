@@ -16,27 +16,30 @@ export function SalesChart({ months }: { months: MonthSales[] }): ReactElement {
   const [width, setWidth] = useState(0);
   const slot = width / months.length;
   const barWidth = Math.min(slot * 0.6, size.field);
+  // Given as padding, because in a browser the chart applies its `initialSpacing` twice.
+  const inset = (slot - barWidth) / 2;
   const pattern = months.length > MOST_NAMED_MONTHS ? "MMMMM" : "MMM";
   return (
     <Col gap="sm">
       <View
         aria-hidden
+        style={{ paddingLeft: inset }}
         onLayout={({ nativeEvent }) => setWidth((known) => nativeEvent.layout.width || known)}
       >
         {width > 0 && (
           <BarChart
             data={months.map(({ month, total }) => ({ value: total, label: day(`${month}-01`, pattern) }))}
             maxValue={Math.max(...months.map(({ total }) => total))}
-            width={width}
+            width={width - inset}
             height={HEIGHT}
             barWidth={barWidth}
             spacing={slot - barWidth}
-            initialSpacing={(slot - barWidth) / 2}
+            initialSpacing={0}
             endSpacing={0}
             frontColor={colors.brand}
             barBorderTopLeftRadius={radius.sm}
             barBorderTopRightRadius={radius.sm}
-            xAxisColor={colors.line}
+            xAxisThickness={0}
             xAxisLabelTextStyle={{ ...TYPE.caption.style, color: colors.softInk }}
             yAxisThickness={0}
             yAxisLabelWidth={0}
