@@ -62,3 +62,13 @@ test("Check 12: employee access", async ({ workshop: { owner, hire }, open }) =>
   const typed = await open(fitter, "/ledger");
   await expect(typed.getByRole("heading", { name: "Hello, Finn" })).toBeVisible();
 });
+
+test("the server's address can be changed, and its sheet asks before dropping typing", async ({ open }) => {
+  const page = await open(null, "/");
+  await page.getByRole("button", { name: /^Server:/ }).click();
+  await page.getByRole("textbox", { name: "Server address" }).fill("127.0.0.1:4999/app/");
+  await page.getByRole("button", { name: "Close" }).click();
+  await page.getByRole("button", { name: "Keep editing" }).click();
+  await page.getByRole("button", { name: "Save" }).click();
+  await expect(page.getByText("Server: http://127.0.0.1:4999", { exact: true })).toBeVisible();
+});

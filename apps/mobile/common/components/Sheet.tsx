@@ -1,9 +1,9 @@
-import type { ReactElement, ReactNode } from "react";
+import { createContext, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { column, radius, space, themedStyles } from "../theme";
-import { IconButton } from "./Buttons";
+import { ActionButton, IconButton } from "./Buttons";
 import { Col, Row } from "./Layout";
 import { Txt } from "./Txt";
 
@@ -14,33 +14,50 @@ interface Props {
   children?: ReactNode;
 }
 
+/** A text box reports typing here, so that the sheet around it asks before closing. */
+export const TypingReport = createContext<(hasTyping: true) => void>(() => {});
+
 /** A bottom sheet. It shows for as long as it is mounted. */
 export function Sheet({ title, onClose, footer, children }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const [hasTyping, setHasTyping] = useState(false);
+  const [isAsking, setIsAsking] = useState(false);
+  const dismiss = (): void => (hasTyping ? setIsAsking(true) : onClose());
+  const question = (
+    <>
+      <Txt type="strong" role="alert">
+        {t("common.discardTitle")}
+      </Txt>
+      <Row>
+        <ActionButton grow kind="soft" label={t("common.keepEditing")} onPress={() => setIsAsking(false)} />
+        <ActionButton grow tone="danger" label={t("common.discard")} onPress={onClose} />
+      </Row>
+    </>
+  );
   return (
     <Modal
       transparent
       animationType="fade"
       statusBarTranslucent
       navigationBarTranslucent
-      onRequestClose={onClose}
+      onRequestClose={dismiss}
       aria-label={title}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+        <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={dismiss} />
         <View style={[styles.sheet, { paddingBottom: bottom + space.md }]}>
           <Row between style={styles.heading}>
             <Txt type="heading" role="heading">
               {title}
             </Txt>
-            <IconButton icon="close" label={t("common.close")} onPress={onClose} />
+            <IconButton icon="close" label={t("common.close")} onPress={dismiss} />
           </Row>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.part}>
-            {children}
+            <TypingReport value={setHasTyping}>{children}</TypingReport>
           </ScrollView>
-          {footer ? <Col style={styles.part}>{footer}</Col> : null}
+          {isAsking || footer ? <Col style={styles.part}>{isAsking ? question : footer}</Col> : null}
         </View>
       </KeyboardAvoidingView>
     </Modal>

@@ -1,7 +1,7 @@
 import { OverlayProvider } from "@gluestack-ui/overlay";
 import { createToastHook, ToastProvider } from "@gluestack-ui/toast";
 import { useEffect, type ReactElement, type ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { lift, radius, space, useColors } from "../theme";
 import { Txt } from "./Txt";
 
@@ -22,24 +22,29 @@ export function showToast(message: string, tone: ToastTone = "success"): void {
 
 function Toast({ message, tone }: { message: string; tone: ToastTone }): ReactElement {
   const backgroundColor = useColors()[tone];
+  // The library's full-width strip swallows taps in a browser, so the toast hangs from one of no height.
   return (
-    <View
-      role="alert"
-      style={{
-        ...lift,
-        backgroundColor,
-        maxWidth: 280,
-        margin: space.sm,
-        padding: space.md,
-        borderRadius: radius.sm,
-      }}
-    >
-      <Txt type="label" color="onTone">
-        {message}
-      </Txt>
+    <View style={styles.anchor}>
+      <View role="alert" style={[styles.toast, { backgroundColor }]}>
+        <Txt type="label" color="onTone" center>
+          {message}
+        </Txt>
+      </View>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  anchor: { width: 280, height: 0, pointerEvents: "none" },
+  toast: {
+    ...lift,
+    position: "absolute",
+    top: space.sm,
+    width: "100%",
+    padding: space.md,
+    borderRadius: radius.sm,
+  },
+});
 
 function ToastLink(): null {
   const toast = useToast();

@@ -50,7 +50,7 @@ export const useBoxStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   focused: { borderColor: colors.brand, boxShadow: `0 0 0 1px ${colors.brand}` },
-  invalid: { borderColor: colors.danger },
+  invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
   input: {
     fontFamily: TYPE.body.style.fontFamily,
     fontSize: TYPE.body.style.fontSize,

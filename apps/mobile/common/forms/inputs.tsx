@@ -1,7 +1,8 @@
 import { readTypedNumber } from "@bqs/domain/common";
-import { useState, type ReactElement, type ReactNode, type Ref } from "react";
+import { useContext, useState, type ReactElement, type ReactNode, type Ref } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
 import { Icon } from "../components/Icon";
+import { TypingReport } from "../components/Sheet";
 import { Touchable } from "../components/Touchable";
 import { Txt } from "../components/Txt";
 import { DECIMAL_MARK } from "../services/format";
@@ -18,6 +19,7 @@ export interface TextBoxProps extends FrameProps, Omit<TextInputProps, "onBlur" 
 export function TextBox({ label, hint, grow, error, after, onBlur, ...props }: TextBoxProps): ReactElement {
   const styles = useBoxStyles();
   const [focused, setFocused] = useState(false);
+  const reportTyping = useContext(TypingReport);
   return (
     <FieldFrame {...{ label, hint, grow, error }}>
       <View style={[styles.box, focused && styles.focused, Boolean(error) && styles.invalid]}>
@@ -25,6 +27,7 @@ export function TextBox({ label, hint, grow, error, after, onBlur, ...props }: T
           aria-label={label}
           placeholderTextColor={useColors().hint}
           style={[styles.input, props.multiline && styles.multiline]}
+          onChange={() => reportTyping(true)}
           onFocus={() => setFocused(true)}
           onBlur={() => {
             setFocused(false);

@@ -21,7 +21,6 @@ export default {
   leadStage: "Lead stage",
   stages: { new: "New", contacted: "Contacted", quoted: "Quoted", won: "Won", lost: "Lost" },
   addDetails: "Add phone and address",
-  cannotCall: "This device cannot make calls.",
   newQuotation: "New quotation",
   isArchived: "This client is archived, and hidden from lists.",
   archive: "Archive client",

@@ -20,6 +20,7 @@ export default {
   discardTitle: "Discard your changes?",
   discard: "Discard",
   keepEditing: "Keep editing",
+  cannotCall: "This device cannot make calls.",
   menu: "Menu",
   live: "Live",
   notLive: "Not live",

@@ -34,7 +34,6 @@ export default {
   handedOn: "This task has been given to someone else.",
   client: "Client",
   call: "Tap to call",
-  callFailed: "This device cannot make calls.",
   address: "Site address, tap to copy",
   addressCopied: "Address copied",
   instructions: "Instructions",

@@ -1,1 +1,1 @@
-export { CheckInCard } from "./components/CheckInCard";
+export { OwnDay } from "./components/CheckInCard";

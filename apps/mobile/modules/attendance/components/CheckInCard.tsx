@@ -10,7 +10,7 @@ export function CheckInCard(): ReactElement {
   return <Loaded query={query}>{(own) => <OwnDay {...own} />}</Loaded>;
 }
 
-function OwnDay({ today, open }: OwnAttendance): ReactElement {
+export function OwnDay({ today, open }: OwnAttendance): ReactElement {
   const { t } = useTranslation();
   const { time, moment } = useFormats();
   const { workStart } = useBusiness();

@@ -2,8 +2,8 @@ import { LEAD_STATUSES, type Client, type LeadStatus } from "@bqs/domain/clients
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Linking } from "react-native";
 import { ActionButton, Chips, FactRow, Section, showToast } from "@/common/components";
+import { dial } from "@/common/services/dial";
 import { FieldFrame } from "@/common/forms";
 import { useWrite } from "@/common/services";
 import { changeClient } from "../hooks/useClients";
@@ -12,11 +12,7 @@ export function ClientFacts({ client }: { client: Client }): ReactElement {
   const { t } = useTranslation();
   const { id, phone, address, source, notes } = client;
   const move = useWrite((leadStatus: LeadStatus) => changeClient(id, { leadStatus }));
-  const call = (): void => {
-    Linking.openURL(`tel:${phone.replace(/[^\d+]/g, "")}`).catch(() =>
-      showToast(t("clients.cannotCall"), "danger"),
-    );
-  };
+  const call = (): void => dial(phone);
   return (
     <Section>
       {phone ? <FactRow icon="call-outline" label={t("clients.phone")} value={phone} onPress={call} /> : null}

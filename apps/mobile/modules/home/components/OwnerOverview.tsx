@@ -46,7 +46,7 @@ export function OwnerOverview({ home }: { home: OwnerHome }): ReactElement {
           tone="blue"
           label={t("home.unpaid")}
           value={unpaid.count > 0 ? money(unpaid.total) : null}
-          onPress={goTo("/invoices")}
+          onPress={goTo("/invoices?status=due")}
           firstStep={{ label: t("home.addInvoice"), onPress: goTo("/invoices/new") }}
         />
       </Row>

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Loaded, Page } from "@/common/components";
 import { useFormats, useServerData, useUser } from "@/common/services";
-import { CheckInCard } from "@/modules/attendance";
+import { OwnDay } from "@/modules/attendance";
 import { TodaysTasks } from "@/modules/tasks";
 import { OwnerOverview } from "../components/OwnerOverview";
 
@@ -22,7 +22,7 @@ export function HomeScreen(): ReactElement {
             <OwnerOverview home={home} />
           ) : (
             <>
-              <CheckInCard />
+              <OwnDay {...home.attendance} />
               <TodaysTasks tasks={home.todaysTasks} />
             </>
           )

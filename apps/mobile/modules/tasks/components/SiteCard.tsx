@@ -3,18 +3,15 @@ import { setStringAsync } from "expo-clipboard";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Linking } from "react-native";
 import { FactRow, Section, showToast } from "@/common/components";
+import { dial } from "@/common/services/dial";
 import { useMay } from "@/common/services";
 
 export function SiteCard({ task }: { task: TaskDetail }): ReactElement {
   const { t } = useTranslation();
   const isOwner = useMay("owner");
   const { client, siteAddress, instructions } = task;
-  const call = (): void =>
-    void Linking.openURL(`tel:${client.phone.replace(/[^\d+]/g, "")}`).catch(() =>
-      showToast(t("tasks.callFailed"), "danger"),
-    );
+  const call = (): void => dial(client.phone);
   const copyAddress = (): void =>
     void setStringAsync(siteAddress).then((copied) => copied && showToast(t("tasks.addressCopied")));
   return (

@@ -1,0 +1,37 @@
+import { expect, test } from "./support/fixtures";
+
+test("the 15-second refresh takes over when the socket is down", async ({ workshop: { owner }, open }) => {
+  const page = await open(owner, "/stock");
+  await page.routeWebSocket(/\/live$/, (socket) => socket.close());
+  await page.reload();
+  await expect(page.getByText("No items yet")).toBeVisible();
+  await expect(page.getByText("Not live")).toBeVisible();
+  await owner.post("/stock-items", { name: "Oak door", category: "door" });
+  await expect(page.getByText("Oak door")).toBeVisible();
+});
+
+test("a live refresh leaves typing alone", async ({ workshop: { owner }, open }) => {
+  const page = await open(owner, "/settings/business");
+  await page.getByLabel("Business name").fill("Half typed");
+  await owner.patch("/settings", { name: "Renamed elsewhere" });
+  await page.waitForResponse(
+    async (answer) =>
+      answer.url().endsWith("/settings") && (await answer.text()).includes("Renamed elsewhere"),
+  );
+  await expect(page.getByLabel("Business name")).toHaveValue("Half typed");
+});
+
+test("a write whose reply is lost is sent again and counts once", async ({ workshop: { owner }, open }) => {
+  const page = await open(owner, "/clients/new");
+  let posts = 0;
+  await page.route("**/clients", async (route) => {
+    if (route.request().method() !== "POST" || ++posts > 1) return route.fallback();
+    await route.fetch();
+    await route.abort();
+  });
+  await page.getByRole("textbox", { name: "Name" }).fill("Ada");
+  await page.getByRole("button", { name: "Save" }).click();
+  await expect(page.getByRole("heading", { name: "Ada" })).toBeVisible();
+  expect(posts).toBe(2);
+  expect((await owner.get("/clients")).items).toHaveLength(1);
+});
