@@ -58,7 +58,7 @@ await whenStale({ name: "server", source: "apps/server/src", output: "dist/bqs.j
 
 await whenStale({ name: "web app", source: "apps/mobile", output: "dist/web" }, (folder) => {
   // The web app talks to the server that it came from, whatever address a phone build is given.
-  const { EXPO_PUBLIC_SERVER_URL: _phoneOnly, ...env } = process.env;
+  const env = { ...process.env, EXPO_PUBLIC_SERVER_URL: undefined };
   execFileSync(process.execPath, [EXPO, "export", "--platform", "web", "--output-dir", folder], {
     cwd: APP,
     stdio: ["ignore", "ignore", "inherit"],

@@ -6,7 +6,7 @@ export { PASSWORD, START } from "../../apps/server/test/support/testServer";
 export { expect };
 
 /** With APP_URL, pages come from that Expo dev server in place of the web build. */
-const { APP_URL } = process.env;
+const APP_URL = process.env.APP_URL;
 const WEB_BUILD = fileURLToPath(new URL("../../dist/web", import.meta.url));
 
 /** Runs in each new document. Only the first stores anything, so that signing out lasts. */

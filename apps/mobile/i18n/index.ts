@@ -43,11 +43,9 @@ declare module "i18next" {
 }
 
 // React escapes what it shows.
-void i18next
-  .use(initReactI18next)
-  .init({
-    lng: "en",
-    resources: { en: { translation: en } },
-    initAsync: false,
-    interpolation: { escapeValue: false },
-  });
+void i18next.use(initReactI18next).init({
+  lng: "en",
+  resources: { en: { translation: en } },
+  initAsync: false,
+  interpolation: { escapeValue: false },
+});

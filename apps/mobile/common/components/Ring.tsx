@@ -15,7 +15,7 @@ export function Ring({ percent, size = 52 }: { percent: number; size?: number })
       backgroundColor={colors.tintStrong}
     >
       {() => (
-        <Txt type={size > 72 ? "heading" : "caption"} figure maxFontSizeMultiplier={1}>{`${percent}%`}</Txt>
+        <Txt type={size > 72 ? "strong" : "caption"} figure maxFontSizeMultiplier={1}>{`${percent}%`}</Txt>
       )}
     </CircularProgress>
   );

@@ -2,6 +2,7 @@ export default {
   ownerTitle: "Your workshop",
   greeting: "Hello, {{name}}",
   nothingYet: "Nothing yet",
+  todaysTasks: "Today's tasks",
   seeAll: "See all",
   attendance: "In today",
   attendanceOf: "{{present}} of {{employees}}",

@@ -2,7 +2,7 @@ import { LEAD_STATUSES, type Client, type LeadStatus } from "@bqs/domain/clients
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionButton, Chips, FactRow, Section, showToast } from "@/common/components";
+import { ActionButton, Chips, FactRow, Section } from "@/common/components";
 import { dial } from "@/common/services/dial";
 import { FieldFrame } from "@/common/forms";
 import { useWrite } from "@/common/services";

@@ -1,7 +1,7 @@
 import type { Home } from "@bqs/domain/home";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Loaded, Page } from "@/common/components";
+import { Loaded, Page, Txt } from "@/common/components";
 import { useFormats, useServerData, useUser } from "@/common/services";
 import { OwnDay } from "@/modules/attendance";
 import { TodaysTasks } from "@/modules/tasks";
@@ -23,6 +23,9 @@ export function HomeScreen(): ReactElement {
           ) : (
             <>
               <OwnDay {...home.attendance} />
+              <Txt type="subheading" role="heading">
+                {t("home.todaysTasks")}
+              </Txt>
               <TodaysTasks tasks={home.todaysTasks} />
             </>
           )

@@ -11,7 +11,12 @@ export function TodaysTasks({ tasks }: { tasks: readonly Task[] }): ReactElement
     const action = { label: t("tasks.seeAll"), onPress: () => router.navigate("/tasks") };
     return (
       <Card>
-        <Empty icon="checkbox-outline" title={t("tasks.nothingToday")} action={action} />
+        <Empty
+          icon="checkbox-outline"
+          title={t("home.nothingYet")}
+          hint={t("tasks.nothingToday")}
+          action={action}
+        />
       </Card>
     );
   }
