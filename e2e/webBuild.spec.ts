@@ -1,0 +1,29 @@
+import { expect, test } from "./support/fixtures";
+
+test.skip(Boolean(process.env.APP_URL), "This is about the web build, not the dev server.");
+
+test("the root leads to the app, which loads compressed and within its security policy", async ({
+  page,
+  workshop,
+}) => {
+  const problems: string[] = [];
+  const encodings = new Set();
+  page.on("console", (message) => message.type() === "error" && problems.push(message.text()));
+  page.on("pageerror", (error) => problems.push(error.message));
+  page.on("response", (response) => {
+    if (response.url().endsWith(".js")) encodings.add(response.headers()["content-encoding"]);
+  });
+
+  const response = await page.goto(workshop.origin);
+  await expect(page.getByText(`Server: `)).toContainText(new URL(workshop.origin).host);
+  await expect(page).toHaveURL(workshop.urlOf("/sign-in"));
+  expect(response?.headers()["content-security-policy"]).toContain("script-src 'self';");
+  expect(encodings).toEqual(new Set(["br"]));
+  expect(problems).toEqual([]);
+});
+
+test("a link straight to a screen opens it", async ({ open, workshop: { owner } }) => {
+  const item = await owner.post("/stock-items", { name: "Oak door", category: "door" });
+  const page = await open(owner, `/stock/${item.id}`);
+  await expect(page.getByText("Oak door").first()).toBeVisible();
+});
