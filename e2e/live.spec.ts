@@ -35,3 +35,33 @@ test("a write whose reply is lost is sent again and counts once", async ({ works
   expect(posts).toBe(2);
   expect((await owner.get("/clients")).items).toHaveLength(1);
 });
+
+test("a live refresh leaves the rows where they are on screen", async ({ workshop: { owner }, open }) => {
+  const clients = [];
+  for (let n = 10; n < 40; n++) clients.push(await owner.post("/clients", { name: `Client ${n}` }));
+  const page = await open(owner, "/clients");
+  await page.getByText("Client 12").hover();
+  await page.mouse.wheel(0, 900);
+  const row = page.getByText("Client 24");
+  await expect(page.getByText("Client 27")).toBeInViewport();
+  await row.hover();
+  const { y } = await row.boundingBox();
+
+  await owner.patch(`/clients/${clients[15].id}`, { name: "Client 25 renamed" });
+  await expect(page.getByText("Client 25 renamed")).toBeInViewport();
+  expect((await row.boundingBox()).y).toBeCloseTo(y, -1);
+});
+
+test("a request that hangs times out and is tried again", async ({ workshop: { owner }, open }) => {
+  await owner.post("/clients", { name: "Ada" });
+  const page = await open(owner, "/");
+  await page.route(
+    ({ pathname }) => pathname === "/clients",
+    () => {},
+    { times: 1 },
+  );
+  await page.getByRole("button", { name: "Menu" }).click();
+  await page.getByRole("link", { name: "Clients" }).click();
+  await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
+  await expect(page.getByText("Ada")).toBeVisible();
+});
