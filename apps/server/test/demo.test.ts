@@ -16,5 +16,7 @@ it("fills a sample workshop with work at every stage, and ends at the true time"
   expect(new Set(await valuesOf("/quotations", "status"))).toEqual(new Set(["draft", "sent", "confirmed"]));
   expect(await valuesOf("/projects?status=completed", "clientName")).toEqual(["Maple Street Dental"]);
   expect(await valuesOf("/tasks?blocked=true", "clientName")).toEqual(["Hillside School"]);
+  const fitting = (await owner.get("/tasks")).items.find(({ progress }) => progress === 60);
+  expect(JSON.stringify(await owner.get(`/tasks/${fitting.id}`))).toContain('"widthMm":1185');
   expect(await valuesOf("/stock-items?low=true", "name")).toEqual(["Lever handle set"]);
 });

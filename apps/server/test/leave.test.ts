@@ -14,7 +14,9 @@ describe("leave", () => {
       "2027-01-07": "on_leave",
       "2027-01-08": "on_leave",
     });
-    expect((await finn.get("/alerts")).items).toMatchObject([{ kind: "leave_decided", detail: "approved" }]);
+    expect((await finn.get("/alerts")).items).toMatchObject([
+      { kind: "leave_decided", subject: "7 Jan 2027 – 8 Jan 2027", detail: "approved" },
+    ]);
   });
 
   it("refuses an overlap with pending or approved leave only, and is decided once", async () => {
@@ -67,4 +69,15 @@ describe("leave", () => {
     expect((await owner.get("/leave")).items).toEqual([]);
     expect((await owner.get("/leave?archived=true")).items).toMatchObject([{ id }]);
   });
+});
+
+it("finds leave by the person's name", async () => {
+  const { owner, hire } = await aWorkshopWithFitter();
+  const request = { from: "2027-01-07", to: "2027-01-07", type: "sick", reason: "Flu" };
+  for (const name of ["Zoë", "Ben"]) await (await hire(name)).post("/leave", request);
+  expect(await owner.get("/leave?q=ZOE")).toMatchObject({
+    items: [{ userName: "Zoë" }],
+    counts: { pending: 1 },
+  });
+  expect((await owner.get("/leave?q=nobody")).items).toEqual([]);
 });

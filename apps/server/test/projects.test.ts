@@ -44,6 +44,7 @@ describe("what Home hears of projects", () => {
     const large = await aProject(owner, { lines: [{ ...DOOR, itemId: item.id, qty: 9 }] });
     const { id } = await aConfirmedQuotation(owner);
     expect((await owner.get("/home")).projects).toEqual({
+      any: true,
       toPlan: { count: 1, items: [{ id, number: "Q-0003", clientName: "Ada Byrne", total: 300 }] },
       toSettle: { count: 1, items: [{ id: project.id, title: project.title }] },
       short: { count: 1, items: [{ id: large.id, title: large.title }] },
@@ -105,6 +106,15 @@ describe("a project's status", () => {
   });
 });
 
+it("reserves nothing again when stock comes back from an archived job", async () => {
+  const { owner, project, path, item } = await aStockedJob();
+  await moveStock(owner, item, "out", 2, { projectId: project.id });
+  await finishTask(owner, project.tasks[0]);
+  await owner.patch(path, { archived: true });
+  await moveStock(owner, item, "in", 1, { projectId: project.id });
+  expect(await levelsOf(owner, item)).toMatchObject({ qty: 9, reserved: 0 });
+});
+
 describe("a job that changes", () => {
   it("shifts only the open tasks", async () => {
     const { owner, project, path } = await aStockedJob({ tasks: [{}, {}] });
@@ -149,4 +159,18 @@ describe("a job that changes", () => {
     const other = await aConfirmedQuotation(owner, { clientId: project.clientId });
     expect(await change(owner, project, { quotationId: other.id })).toBeRefused(/Only a duplicate/);
   });
+});
+
+it("puts a running project's tasks in a new order, and refuses an order made from an older list", async () => {
+  const { owner } = await aWorkshop();
+  const project = await aProject(owner, { tasks: [{ title: "Make" }, { title: "Measure" }] });
+  const [make, measure] = project.tasks.map(({ id }) => id);
+  const reorder = (taskIds) => owner.send("PUT", `/projects/${project.id}/task-order`, { taskIds });
+
+  for (const stale of [[measure], [measure, measure], [measure, make, "another"]])
+    expect(await reorder(stale)).toBeRefused(/tasks have changed/);
+  expect((await reorder([measure, make])).body.tasks).toMatchObject([
+    { title: "Measure", waiting: false },
+    { title: "Make", waiting: true },
+  ]);
 });

@@ -105,6 +105,9 @@ it("filters, searches, counts and pages", async () => {
   expect(await list("q=zoe")).toMatchObject([{ clientName: "Zoë" }]);
   expect(await list(`clientId=${clientId}`)).toEqual([draft]);
   expect(await list("unplanned=true")).toEqual([confirmed]);
+  expect(await list("unplanned=false")).toEqual([sent, draft]);
+  expect(await list("uninvoiced=false")).toEqual([sent, draft]);
+  expect(await list("status=&clientId=&limit=")).toEqual([confirmed, sent, draft]);
   expect(await list("archived=true")).toEqual([archived]);
 });
 
@@ -114,6 +117,7 @@ it("keeps quotations from fitters and other businesses, and drafts from other se
   const seller = await hire("Sam", { canSell: true });
   expect(await seller.send("DELETE", at(draft))).toBeRefused(/author or an owner/, 403);
   await seller.delete(at(await aDraft(seller)));
+  expect((await seller.get("/quotations?uninvoiced=true")).items).toMatchObject([{ id: draft.id }]);
   expect((await (await hire("Finn")).send("GET", "/quotations")).status).toBe(403);
   const { owner: other } = await addWorkshop();
   expect((await other.send("POST", at(draft, "send"))).status).toBe(404);
@@ -140,7 +144,10 @@ it("names its project and its invoice until that is void", async () => {
     items: [],
     counts: { unplanned: 0 },
   });
+  expect((await owner.get("/quotations?uninvoiced=true")).items).toEqual([]);
   await owner.post(`/invoices/${invoice.id}/void`, { reason: "Wrong address" });
+  await aSentQuotation(owner);
+  expect((await owner.get("/quotations?uninvoiced=true")).items).toMatchObject([{ id: confirmed.id }]);
   expect((await owner.get(at(confirmed))).invoiceId).toBeNull();
 });
 

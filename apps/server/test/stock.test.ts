@@ -132,9 +132,9 @@ describe("stock movements", () => {
     const item = await anItem(owner, { qty: 5 });
     expect(await moveStock(owner, item, "adjust", 0, { seenQty: 6 })).toBeRefused(/count again/);
     expect((await moveStock(owner, item, "adjust", 0, { seenQty: 5 })).body.difference).toBe(-5);
-    expect(await moveStock(owner, item, "in", 1, { at: "2027-01-06T07:00:00Z" })).toBeRefused(
-      /counted after/,
-    );
+    const earlier = { at: "2027-01-06T07:00:00Z", seenQty: 0 };
+    for (const type of ["in", "adjust"])
+      expect(await moveStock(owner, item, type, 1, earlier)).toBeRefused(/counted after/);
     const { body } = await moveStock(owner, item, "in", 1, { at: "2030-01-01T00:00:00Z" });
     expect(body.at).toBe(body.receivedAt);
   });
@@ -180,4 +180,18 @@ describe("low-stock alerts", () => {
     await owner.patch(`/stock-items/${item.id}`, { reorderLevel: 20, qty: 30 });
     expect(await lowStockAlerts(owner)).toEqual([]);
   });
+});
+
+it("searches movements by their item, and takes a delivery at the phone's time", async () => {
+  const { owner } = await aWorkshop();
+  await anItem(owner, { qty: 1 });
+  const hinge = await anItem(owner, { name: "Hinge" });
+  const at = "2027-01-05T10:00:00.000Z";
+  const deliver = () =>
+    owner.send("POST", "/stock-moves/delivery", { moves: [{ itemId: hinge.id, qty: 2 }], at });
+  await deliver();
+  expect((await owner.get("/stock-moves?q=HING")).items).toMatchObject([{ itemId: hinge.id, at }]);
+  expect((await owner.get("/stock-moves?archived=true")).items).toEqual([]);
+  await moveStock(owner, hinge, "adjust", 2);
+  expect(await deliver()).toBeRefused(/was counted after/);
 });

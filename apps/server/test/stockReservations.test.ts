@@ -33,6 +33,18 @@ describe("reservations", () => {
     expect((await levelsOf(owner, item)).free).toBe(1);
   });
 
+  it("brings an archived item back when a project reserves it", async () => {
+    const { owner } = await aWorkshop();
+    const item = await anItem(owner, { qty: 1 });
+    const job = await aJobNeeding(owner, [[item, 2]]);
+    await owner.patch(job.path, { status: "cancelled" });
+    await owner.patch(`/stock-items/${item.id}`, { archived: true });
+    await owner.patch(job.path, { status: "active" });
+    expect((await owner.get("/stock-items?short=true")).items).toMatchObject([
+      { id: item.id, archived: false, reserved: 2 },
+    ]);
+  });
+
   it("follows issues, returns and a count that a project explains", async () => {
     const { owner } = await aWorkshop();
     const item = await anItem(owner, { qty: 10 });
@@ -131,6 +143,7 @@ describe("reservations", () => {
         expect(now.qty).toBeGreaterThanOrEqual(0);
         expect(tenths(moves.map(({ difference }) => difference))).toBe(tenths([now.qty]));
         expect(tenths(materials.map(({ short }) => short))).toBe(tenths([Math.max(0, -now.free)]));
+        expect(tenths(now.reservations.map(({ remaining }) => remaining))).toBe(tenths([now.reserved]));
         if (now.qty <= 4 && !wasLow) crossings++;
         wasLow = now.qty <= 4;
       }

@@ -148,5 +148,10 @@ describe("lists", () => {
       },
       { name: "Olive", open: 0, onLeave: false, lastUpdate: null },
     ]);
+    for (const [leaveUntil, onLeave] of [
+      ["2027-01-07", false],
+      ["2027-01-12", true],
+    ])
+      expect((await owner.get(`/workload?leaveUntil=${leaveUntil}`)).items[0].onLeave).toBe(onLeave);
   });
 });

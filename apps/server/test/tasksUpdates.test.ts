@@ -119,7 +119,9 @@ describe("measured sizes", () => {
     expect(await alerts("size_differs")).toEqual([]);
     await measure(1190);
     await measure(1100, "2027-01-05T08:00:00Z");
-    expect(await alerts("size_differs")).toMatchObject([{ detail: "Kitchen window: 1190 × 1500 mm" }]);
+    expect(await alerts("size_differs")).toMatchObject([
+      { detail: "Kitchen window: 1190 × 1500 mm, quoted 1200 × 1500" },
+    ]);
     expect((await fitter.get(`/tasks/${(await assign()).id}`)).lines).toMatchObject([
       { widthMm: 1200, measured: { widthMm: 1190, heightMm: 1500 } },
       { measured: null },

@@ -4,7 +4,7 @@ import type { Runtime } from "./context";
 import { Refusal } from "./errors";
 import { hashSecret } from "./sessions";
 
-export interface Allowance {
+interface Allowance {
   count: number;
   windowMs: number;
 }

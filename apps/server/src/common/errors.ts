@@ -20,6 +20,12 @@ export class Refusal extends Error {
 export const invalid = (field: string, message: string): Refusal =>
   new Refusal(400, "invalid", message, { [field]: message });
 
+export const unreadable = ({ message }: Error): Refusal =>
+  new Refusal(400, "invalid", `The request could not be read: ${message}`);
+
+export const tooLarge = (): Refusal =>
+  new Refusal(413, "too_large", "This is too large. A file can have 10 MB, other data 1 MB.");
+
 export const forbidden = (): Refusal => new Refusal(403, "forbidden", "Your role does not allow this.");
 
 export const notFound = (what: string): Refusal => new Refusal(404, "not_found", `${what} was not found.`);

@@ -1,6 +1,7 @@
 import { createHash, randomBytes } from "node:crypto";
 import { DAY_MS } from "@bqs/domain/common";
 import type { Caller, Runtime } from "./context";
+import { precompiled } from "./database/precompiled";
 import type { Db } from "./database/types";
 import { Refusal } from "./errors";
 
@@ -27,10 +28,8 @@ export async function forgetIdleSessions(db: Db, now: Date): Promise<void> {
     .execute();
 }
 
-/** Reads the user's rights from the database each time, so that a change takes effect at once. */
-export async function authenticate({ database: { db }, clock }: Runtime, token: string): Promise<Caller> {
-  const tokenHash = hashSecret(token);
-  const row = await db
+const sessionOf = precompiled((db, { tokenHash }: { tokenHash: string }) =>
+  db
     .selectFrom("sessions")
     .innerJoin("users", "users.id", "sessions.userId")
     .innerJoin("businesses", "businesses.id", "users.businessId")
@@ -45,19 +44,31 @@ export async function authenticate({ database: { db }, clock }: Runtime, token: 
       "timeZone",
       "lastUsedAt",
     ])
-    .where("tokenHash", "=", tokenHash)
-    .executeTakeFirst();
-  const now = clock();
+    .where("tokenHash", "=", tokenHash),
+);
+
+/** Reads the user's rights from the database each time, so that a change takes effect at once. */
+export async function callerOf(db: Db, tokenHash: string, now: Date): Promise<Caller & { idleMs: number }> {
+  const [row] = await sessionOf(db, { tokenHash });
   const idleMs = row ? now.getTime() - Date.parse(row.lastUsedAt) : Infinity;
   if (!row || idleMs > IDLE_LIMIT_MS) throw new Refusal(401, "signed_out", "Sign in to continue.");
   if (!row.active) throw deactivated();
+  return { ...row, canSell: row.canSell === 1, active: true, tokenHash, idleMs };
+}
+
+/** Also notes that the sign-in is in use. */
+export async function authenticate({ database: { db }, clock }: Runtime, token: string): Promise<Caller> {
+  const now = clock();
+  const caller = await callerOf(db, hashSecret(token), now);
   // Noting every use would turn each read into a write.
-  if (idleMs > DAY_MS) {
+  if (caller.idleMs > DAY_MS) {
     await db
       .updateTable("sessions")
       .set({ lastUsedAt: now.toISOString() })
-      .where("tokenHash", "=", tokenHash)
-      .execute();
+      .where("tokenHash", "=", caller.tokenHash)
+      .execute()
+      // Reading must go on with a full disk. The next request notes the use instead.
+      .catch(() => {});
   }
-  return { ...row, canSell: row.canSell === 1, active: true, tokenHash };
+  return caller;
 }

@@ -7,6 +7,7 @@ export const ALERT_SUBJECTS = {
   quotation_confirmed: "quotation",
   task_assigned: "task",
   task_blocked: "task",
+  order_changed: "task",
   size_differs: "project",
   project_completed: "project",
   member_joined: "user",

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { field, listQuery, pageOf } from "../common";
+import { field, LIMITS, listQuery, pageOf } from "../common";
 
 export const ATTENDANCE_STATUSES = ["present", "late", "absent", "on_leave"] as const;
 export type AttendanceStatus = (typeof ATTENDANCE_STATUSES)[number];
@@ -37,7 +37,8 @@ export const attendanceAction = z.object({
 export type AttendanceAction = z.output<typeof attendanceAction>;
 
 export const attendanceCorrection = z.object({
-  editReason: field.note("Reason").min(1, "Reason is required."),
+  archived: field.fixed("A day cannot be archived. Correct it, with a reason."),
+  editReason: field.requiredText("Reason", LIMITS.note),
   status: field.oneOf("Status", ATTENDANCE_STATUSES).optional(),
   checkIn: field.instant("Check-in").nullable().optional(),
   checkOut: field.instant("Check-out").nullable().optional(),

@@ -74,3 +74,17 @@ describe("time zones", () => {
 it("folds case and accents for searching", () => {
   expect(fold("Cửa Đôi", "MÜLLER")).toBe("cua doi muller");
 });
+
+describe("an instant", () => {
+  const read = (text) => field.instant("Time").safeParse(text).data;
+
+  it.each(["09:20:00+05:30", "09:20:00+0530", "09:20+05:30", "03:50Z", "08:50:00.000000+05", "00:50-03"])(
+    "is read from %s",
+    (time) => expect(read(`2027-01-05T${time}`)).toBe("2027-01-05T03:50:00.000Z"),
+  );
+
+  it.each(["2027-01-05", "2027-01-05T09:20:00", "2027-02-30T09:20Z", "2027-01-05T09:20+25"])(
+    "is not %s",
+    (text) => expect(read(text)).toBeUndefined(),
+  );
+});

@@ -102,12 +102,26 @@ export function clockTime(label: string): z.ZodString {
   return text(label).regex(/^([01]\d|2[0-3]):[0-5]\d$/, `${label} must be a time such as 09:00.`);
 }
 
+/** ISO 8601 also allows `09:20Z`, `+0530` and `+05`. */
+const spelledInFull = (instant: string): string =>
+  instant
+    .replace(/T\d\d:\d\d(?=[Z+-])/, "$&:00")
+    .replace(/([+-]\d\d)(\d\d)?$/, (_offset, hours: string, minutes = "00") => `${hours}:${minutes}`);
+
 /** Takes any offset and gives UTC, so that stored instants compare as strings. */
 export function instant(label: string) {
-  return z.iso
-    .datetime({ offset: true, error: missingOr(label, "must be a time such as 2027-01-31T09:00:00Z") })
+  const error = missingOr(label, "must be a time such as 2027-01-31T09:00:00Z");
+  return z
+    .string({ error })
+    .overwrite(spelledInFull)
+    .check(z.iso.datetime({ offset: true, error }))
     .refine(inCalendar, `${label} must be between 1970 and 2999.`)
     .transform((value) => new Date(value).toISOString());
+}
+
+/** A field that a caller might expect to change. Sending it is refused with the reason, not ignored. */
+export function fixed(reason: string): z.ZodOptional<z.ZodNever> {
+  return z.never({ error: reason }).optional();
 }
 
 /** `true` or `false` in a query string. */

@@ -6,6 +6,7 @@ export const LIMITS = {
   unpackedBytes: 100 * MB,
   photoPixels: 50_000_000,
   importRows: 20_000,
+  importColumns: 200,
   lines: 500,
   tasks: 500,
   name: 200,

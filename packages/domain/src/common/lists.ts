@@ -23,6 +23,18 @@ export function pageOf<Item extends z.ZodType>(item: Item) {
   return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
 }
 
+/** A list's `counts`, from a query that groups by status. A status with no rows counts 0. */
+export function tally<Status extends string>(
+  statuses: readonly Status[],
+  groups: readonly { status: Status; count: number }[],
+): Record<Status | "all", number> {
+  const counts = statuses.map((status) => [
+    status,
+    groups.find((group) => group.status === status)?.count ?? 0,
+  ]);
+  return Object.fromEntries([["all", groups.reduce((sum, { count }) => sum + count, 0)], ...counts]);
+}
+
 /** Text without case or accents, for searching and sorting alike on every database. */
 export function fold(...parts: readonly (string | null | undefined)[]): string {
   return parts

@@ -17,10 +17,8 @@ export const RESOURCE_AUDIENCE = {
   settings: "member",
   "stock-items": "seller",
   "stock-moves": "owner",
-  "task-updates": "owner",
   tasks: "owner",
   team: "owner",
-  workload: "owner",
 } as const satisfies Record<string, Audience | null>;
 
 export type Resource = keyof typeof RESOURCE_AUDIENCE;

@@ -1,7 +1,7 @@
 import { Price, Quantity } from "../common";
+import { type Box, SKETCH_STROKE, sketchOpening } from "../quotations";
 import { type Markup, markup } from "./markup";
 import type { Row } from "./pages";
-import { type Box, SKETCH_STROKE, sketchOpening } from "./sketch";
 import { INK, LAYOUT } from "./styles";
 import type { PrintedLine } from "./types";
 

@@ -12,3 +12,14 @@ export function statusFor(total: number, paid: number): InvoiceStatus {
   if (paid >= total) return "paid";
   return paid > 0 ? "partly_paid" : "unpaid";
 }
+
+/** Why an invoice's lines and tax can no longer change, as the end of a sentence about it. */
+export function whyLinesAreFixed(invoice: {
+  status: InvoiceStatus;
+  quotationId: string | null;
+  payments: readonly unknown[];
+}): string | undefined {
+  if (invoice.status === "void") return "is void";
+  if (invoice.quotationId) return "comes from a quotation";
+  return invoice.payments.length > 0 ? "has payments" : undefined;
+}

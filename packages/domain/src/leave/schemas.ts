@@ -10,7 +10,7 @@ export const leaveInput = z
     from: field.day("First day"),
     to: field.day("Last day"),
     type: field.oneOf("Type", LEAVE_TYPES),
-    reason: field.note("Reason").min(1, "Reason is required."),
+    reason: field.requiredText("Reason", LIMITS.note),
   })
   .refine(({ from, to }) => from <= to, { path: ["to"], error: "Last day cannot be before the first day." })
   .refine(({ from, to }) => !(daysBetween(from, to) >= LIMITS.days), {
@@ -37,7 +37,9 @@ export const leave = z.object({
 });
 export type Leave = z.output<typeof leave>;
 
-export const leavePage = pageOf(leave).extend({ counts: z.record(z.string(), z.number()).optional() });
+export const leavePage = pageOf(leave).extend({
+  counts: z.record(z.enum(["all", ...LEAVE_STATUSES]), z.number()).optional(),
+});
 export type LeavePage = z.output<typeof leavePage>;
 
 export const leaveQuery = listQuery.extend({

@@ -1,3 +1,4 @@
+export * from "./orderChanges";
 export * from "./planning";
 export * from "./schemas";
 export * from "./status";

@@ -22,6 +22,15 @@ export function followStart(due: Day, from: Day, to: Day, daysOff: readonly numb
   return addWorkingDays(to, workingDaysUntil(from, due, daysOff), daysOff);
 }
 
+/** Swaps a task with the one before it. */
+export function movedUp<Item>(tasks: readonly Item[], index: number): Item[] {
+  return [
+    ...tasks.slice(0, index - 1),
+    ...tasks.slice(index - 1, index + 1).reverse(),
+    ...tasks.slice(index + 1),
+  ];
+}
+
 export interface Candidate {
   id: string;
   name: string;
@@ -49,16 +58,15 @@ export interface SuggestedTask {
 
 /** Gives each step to the least busy employee who is at work that day, preferring those who know it. */
 export function suggestTasks({ steps, start, daysOff, employees, owner }: PlanningFacts): SuggestedTask[] {
-  const people = employees.map((person) => ({
-    ...person,
-    knows: new Set(person.hasDone.map((title) => fold(title))),
-  }));
+  const people = employees.map((person) => ({ ...person }));
+  const titles = [...new Set(employees.flatMap(({ hasDone }) => hasDone))];
   return steps.map(({ title, dueInDays }) => {
     const dueDate = addWorkingDays(start, dueInDays, daysOff);
     const atWork = people.filter(
       ({ leave }) => !leave.some(({ from, to }) => from <= dueDate && dueDate <= to),
     );
-    const practised = atWork.filter(({ knows }) => knows.has(fold(title)));
+    const spellings = titles.filter((done) => fold(done) === fold(title));
+    const practised = atWork.filter(({ hasDone }) => spellings.some((done) => hasDone.includes(done)));
     const [chosen] = (practised.length > 0 ? practised : atWork).sort((a, b) => a.openTasks - b.openTasks);
     if (chosen) chosen.openTasks += 1;
     const { id, name } = chosen ?? owner;

@@ -16,7 +16,6 @@ export type DraftTask = z.output<typeof draftTask>;
 
 /** A plan while the owner edits it. */
 export const planDraft = projectFields.extend({ tasks: field.list("Tasks", draftTask, LIMITS.tasks) });
-export type PlanDraft = z.output<typeof planDraft>;
 
 export const newProject = projectFields.partial().extend({
   quotationId: field.id("Quotation"),
@@ -35,7 +34,6 @@ export const projectChanges = projectFields
 export type ProjectChanges = z.output<typeof projectChanges>;
 
 export const shiftInput = z.object({ days: field.wholeNumber("Days", -LIMITS.days, LIMITS.days) });
-export type ShiftInput = z.output<typeof shiftInput>;
 
 export const project = z.object({
   id: z.string(),
@@ -97,11 +95,16 @@ export const plan = z.object({
     z.object({ title: z.string(), dueDate: z.string(), assigneeId: z.string(), assigneeName: z.string() }),
   ),
   materials: z.array(material),
-  lines: z.array(z.object({ id: z.string(), description: z.string() })),
+  lines: z.array(opening.omit({ measured: true })),
   /** Set once the quotation has been planned. */
   projectId: z.string().nullable(),
   /** The project of an earlier version of this order, which it could take over. */
-  replaces: projectName.nullable(),
+  replaces: project
+    .pick({ id: true, title: true, status: true })
+    .extend({ invoiceId: z.string().nullable(), changes: z.array(z.string()) })
+    .nullable(),
+  /** Another confirmed version of this order, which it cannot replace. Both count as sales. */
+  rival: z.object({ id: z.string(), number: z.string() }).nullable(),
 });
 export type Plan = z.output<typeof plan>;
 
@@ -115,5 +118,7 @@ export const projectOverview = z.object({
   ),
   toSettle: firstFew(projectName),
   short: firstFew(projectName),
+  /** False until the business plans its first job. */
+  any: z.boolean(),
 });
 export type ProjectOverview = z.output<typeof projectOverview>;

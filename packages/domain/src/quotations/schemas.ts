@@ -11,6 +11,12 @@ export const quotationInput = z.object({
 });
 export type QuotationInput = z.output<typeof quotationInput>;
 
+export const newQuotation = quotationInput.extend({
+  /** Makes it a version of that quotation, as duplicating does. */
+  duplicateOf: field.id("Original").optional(),
+});
+export type NewQuotation = z.output<typeof newQuotation>;
+
 export const quotationChanges = quotationInput
   .extend({ version: field.wholeNumber("Version", 0, 1e9), archived: field.flag("Archived") })
   .partial();
@@ -50,6 +56,7 @@ export const quotationQuery = listQuery.extend({
   status: field.oneOf("Status", QUOTATION_STATUSES).optional(),
   clientId: field.id("Client").optional(),
   unplanned: field.queryFlag("Unplanned").optional(),
+  uninvoiced: field.queryFlag("Uninvoiced").optional(),
 });
 export type QuotationQuery = z.output<typeof quotationQuery>;
 

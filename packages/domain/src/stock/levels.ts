@@ -43,12 +43,13 @@ export function shareOut<Given extends Claim>(
   claims: readonly Given[],
 ): (Given & { short: number })[] {
   let left = onHand;
-  return [...claims]
-    .sort((first, second) => (turnOf(first) < turnOf(second) ? -1 : 1))
-    .map((claim) => {
+  return claims
+    .map((claim) => ({ claim, turn: turnOf(claim) }))
+    .sort((first, second) => (first.turn < second.turn ? -1 : 1))
+    .map(({ claim }) => {
       const short = lacking(claim.remaining, left);
       left = lacking(left, claim.remaining);
-      return { ...claim, short };
+      return Object.assign({ short }, claim);
     });
 }
 

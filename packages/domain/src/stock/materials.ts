@@ -23,16 +23,15 @@ export const materialsInput = z.object({
       "Materials can name each item only once.",
     ),
 });
-export type MaterialsInput = z.output<typeof materialsInput>;
 
 export const itemQuantity = z.object({ itemId: field.id("Item"), qty: field.quantity("Quantity") });
 export type ItemQuantity = z.output<typeof itemQuantity>;
 
-const itemQuantities = z.object({ moves: field.list("Movements", itemQuantity, LIMITS.lines) });
-
 /** An empty list dismisses the offer. */
-export const settleInput = itemQuantities;
-export type SettleInput = z.output<typeof settleInput>;
+export const settleInput = z.object({ moves: field.list("Movements", itemQuantity, LIMITS.lines) });
 
-export const deliveryInput = itemQuantities.extend({ reason: field.text("Reason").optional() });
+export const deliveryInput = settleInput.extend({
+  reason: field.text("Reason").optional(),
+  at: field.instant("Time").optional(),
+});
 export type DeliveryInput = z.output<typeof deliveryInput>;

@@ -21,7 +21,10 @@ export const newStockMove = z
   });
 export type NewStockMove = z.output<typeof newStockMove>;
 
-export const stockMoveChanges = z.object({ reason: field.note("Reason") });
+export const stockMoveChanges = z.object({
+  archived: field.fixed("A movement cannot be archived. Mend a mistake with another movement."),
+  reason: field.note("Reason"),
+});
 
 export const stockMove = z.object({
   id: z.string(),

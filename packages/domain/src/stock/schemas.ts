@@ -42,7 +42,7 @@ export const offeredItem = z.object({
 });
 export type OfferedItem = z.output<typeof offeredItem>;
 
-export const stockItem = offeredItem.extend({
+const stockItem = offeredItem.extend({
   businessId: z.string(),
   sku: z.string(),
   qty: z.number(),
@@ -56,7 +56,7 @@ export const stockItem = offeredItem.extend({
 export type StockItem = z.output<typeof stockItem>;
 
 /** What one project still needs of an item. */
-export const reservation = z.object({
+const reservation = z.object({
   projectId: z.string(),
   title: z.string(),
   remaining: z.number(),
@@ -70,7 +70,7 @@ export const stockItemDetail = stockItem.extend({
 });
 export type StockItemDetail = z.output<typeof stockItemDetail>;
 
-export const stockCounts = z.object({
+const stockCounts = z.object({
   all: z.number(),
   low: z.number(),
   short: z.number(),

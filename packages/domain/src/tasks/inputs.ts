@@ -24,6 +24,8 @@ export const reassignment = z.object({
 });
 export type Reassignment = z.output<typeof reassignment>;
 
+export const taskOrder = reassignment.pick({ taskIds: true });
+
 export const taskQuery = listQuery.extend({
   projectId: field.id("Project").optional(),
   assigneeId: field.id("Assignee").optional(),
@@ -59,4 +61,7 @@ export type NewTaskUpdate = z.output<typeof newTaskUpdate>;
 export const timelineQuery = listQuery.extend({ projectId: field.id("Project") });
 export type TimelineQuery = z.output<typeof timelineQuery>;
 
-export const workloadQuery = z.object({ day: field.day("Day").optional() });
+export const workloadQuery = listQuery
+  .pick({ limit: true, cursor: true })
+  .extend({ day: field.day("Day").optional(), leaveUntil: field.day("Leave until").optional() });
+export type WorkloadQuery = z.output<typeof workloadQuery>;

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { expect, it } from "vitest";
-import { groupOf, meanProgress, progressBeforeDone } from "./rules";
+import { groupOf, meanProgress, progressBeforeDone, openingName } from "./rules";
 
 it("gives a project 100 only when every task is done", () => {
   const progress = fc.oneof(fc.constant(100), fc.integer({ min: 0, max: 100 }));
@@ -32,4 +32,19 @@ it("undoes Mark Done to where the task stood, past notes, repeats and unapplied 
     { applied: true, progress: 100, previousProgress: 60 },
   ];
   expect(progressBeforeDone(updates)).toBe(60);
+});
+
+it("tells openings of one description apart", () => {
+  const lines = [
+    ["Door", 900],
+    ["Window", 600],
+    ["Window", 1200],
+    ["Window", 1200],
+  ].map(([description, widthMm], id) => ({ id: `${id}`, description, qty: 1, widthMm, heightMm: 1050 }));
+  expect(lines.map((line) => openingName(line, lines))).toEqual([
+    "Door",
+    "Window (600 × 1050)",
+    "Window (2)",
+    "Window (3)",
+  ]);
 });

@@ -3,6 +3,8 @@ import type { Opening, Task, TaskStatus, TaskUpdate } from "./schemas";
 
 export const DONE = 100;
 export const PROGRESS_STEP = 10;
+/** The longer side of a stored photo, in pixels. */
+export const PHOTO_SIDE = 2048;
 
 export function statusAt(progress: number): TaskStatus {
   if (progress === DONE) return "done";
@@ -41,6 +43,19 @@ export function differsFromQuote({ widthMm, heightMm, measured }: Opening): bool
   if (!measured) return false;
   const differs = (quoted: number | null, real: number): boolean => quoted !== null && quoted !== real;
   return differs(widthMm, measured.widthMm) || differs(heightMm, measured.heightMm);
+}
+
+export type QuotedOpening = Omit<Opening, "measured">;
+
+export const sizeText = ({ widthMm, heightMm }: Pick<Opening, "widthMm" | "heightMm">): string =>
+  `${widthMm ?? "?"} × ${heightMm ?? "?"}`;
+
+/** An order often has several lines of one description. Those are told apart by size, or else by place. */
+export function openingName(line: QuotedOpening, lines: readonly QuotedOpening[]): string {
+  const alike = lines.filter(({ description }) => description === line.description);
+  if (alike.length < 2) return line.description;
+  const sizeTells = alike.filter((other) => sizeText(other) === sizeText(line)).length === 1;
+  return `${line.description} (${sizeTells ? sizeText(line) : alike.findIndex(({ id }) => id === line.id) + 1})`;
 }
 
 /** Where undoing Mark Done puts a task, given its updates from newest to oldest. */

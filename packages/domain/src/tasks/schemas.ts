@@ -1,6 +1,6 @@
 /** What the server says about tasks. Fitters receive these, so none of them names a price. */
 import { z } from "zod";
-import { pageOf } from "../common";
+import { pageOf, ROLES } from "../common";
 
 export const TASK_STATUSES = ["todo", "in_progress", "done"] as const;
 export type TaskStatus = (typeof TASK_STATUSES)[number];
@@ -35,7 +35,7 @@ export const taskList = pageOf(task);
 
 const size = z.object({ widthMm: z.number(), heightMm: z.number() });
 
-export const measuredSize = size.extend({ lineId: z.string() });
+const measuredSize = size.extend({ lineId: z.string() });
 export type MeasuredSize = z.output<typeof measuredSize>;
 
 /** A quotation's line as those who make and fit it see it. */
@@ -45,11 +45,12 @@ export const opening = z.object({
   qty: z.number(),
   widthMm: z.number().nullable(),
   heightMm: z.number().nullable(),
-  measured: size.nullable(),
+  /** `outdated` is there when the order has been given another size since. */
+  measured: size.extend({ outdated: z.literal(true).optional() }).nullable(),
 });
 export type Opening = z.output<typeof opening>;
 
-export const UNAPPLIED_REASONS = ["cancelled", "archived", "reassigned", "superseded"] as const;
+const UNAPPLIED_REASONS = ["cancelled", "archived", "reassigned", "superseded"] as const;
 export type UnappliedReason = (typeof UNAPPLIED_REASONS)[number];
 
 export const taskUpdate = z.object({
@@ -87,10 +88,10 @@ export const taskDetail = task.extend({
 });
 export type TaskDetail = z.output<typeof taskDetail>;
 
-export const personWorkload = z.object({
+const personWorkload = z.object({
   id: z.string(),
   name: z.string(),
-  role: z.enum(["owner", "employee"]),
+  role: z.enum(ROLES),
   open: z.number(),
   overdue: z.number(),
   blocked: z.number(),
@@ -103,7 +104,7 @@ export const personWorkload = z.object({
 });
 export type PersonWorkload = z.output<typeof personWorkload>;
 
-export const workload = z.object({ day: z.string(), items: z.array(personWorkload) });
+export const workload = pageOf(personWorkload).extend({ day: z.string() });
 export type Workload = z.output<typeof workload>;
 
 export const taskSummary = z.object({

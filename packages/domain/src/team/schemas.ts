@@ -12,6 +12,7 @@ export const memberChanges = z
     role: field.oneOf("Role", ROLES),
     canSell: field.flag("Sales permission"),
     active: field.flag("Active"),
+    archived: field.fixed("A person cannot be archived. Deactivate them instead."),
   })
   .partial();
 export type MemberChanges = z.output<typeof memberChanges>;

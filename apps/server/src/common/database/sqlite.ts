@@ -4,16 +4,44 @@ import {
   Kysely,
   SqliteDialect,
   SqliteDriver,
+  SqliteQueryCompiler,
   type DatabaseConnection,
+  type LimitNode,
+  type SqliteDialectConfig,
   type SqliteStatement,
+  type TransactionSettings,
 } from "kysely";
 import { LRUCache } from "lru-cache";
 import type { Tables } from "./tables";
 import type { Database } from "./types";
 
 class ImmediateDriver extends SqliteDriver {
-  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
-    await connection.executeQuery(CompiledQuery.raw("begin immediate"));
+  constructor(
+    config: SqliteDialectConfig,
+    private readonly sqlite: Sqlite.Database,
+  ) {
+    super(config);
+  }
+
+  override async beginTransaction(
+    connection: DatabaseConnection,
+    settings?: TransactionSettings,
+  ): Promise<void> {
+    const isRead = settings?.accessMode === "read only";
+    await connection.executeQuery(CompiledQuery.raw(isRead ? "begin" : "begin immediate"));
+  }
+
+  /** On a full disk SQLite has rolled back already, and a second rollback's error would hide the cause. */
+  override async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
+    if (this.sqlite.inTransaction) await super.rollbackTransaction(connection);
+  }
+}
+
+/** SQLite plans a statement anew on every run when its limit is a bare parameter. */
+class SteadyLimitCompiler extends SqliteQueryCompiler {
+  protected override visitLimit(node: LimitNode): void {
+    super.visitLimit(node);
+    this.append(" + 0");
   }
 }
 
@@ -23,7 +51,12 @@ export function openSqlite(file: string): Database {
   sqlite.pragma("journal_mode = WAL");
   // A database in WAL mode reopens as NORMAL, which can lose the last commits in a power cut.
   sqlite.pragma("synchronous = FULL");
+  // What a savepoint may have to undo would otherwise go to a temporary file. No commit depends on it.
+  sqlite.pragma("temp_store = MEMORY");
+  return overSqlite(sqlite);
+}
 
+export function overSqlite(sqlite: Sqlite.Database): Database {
   // Kysely prepares every statement anew, which costs more than running most of ours.
   const statements = new LRUCache<string, SqliteStatement>({
     max: 1000,
@@ -35,7 +68,8 @@ export function openSqlite(file: string): Database {
     database: { prepare: (sql: string) => statements.memo(sql), close: () => sqlite.close() },
   };
   const dialect = Object.assign(new SqliteDialect(config), {
-    createDriver: () => new ImmediateDriver(config),
+    createDriver: () => new ImmediateDriver(config, sqlite),
+    createQueryCompiler: () => new SteadyLimitCompiler(),
   });
   const db = new Kysely<Tables>({ dialect });
 
@@ -45,6 +79,7 @@ export function openSqlite(file: string): Database {
     engine: "sqlite",
     db,
     lockBusiness: nothingToDo,
+    lockSchema: nothingToDo,
     notifyOthers: nothingToDo,
     listen: nothingToDo,
     close: () => db.destroy(),

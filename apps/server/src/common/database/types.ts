@@ -17,6 +17,8 @@ export interface Database {
   db: Db;
   /** Makes other writers of this business wait until the transaction ends. */
   lockBusiness(transaction: Db, businessId: string): Promise<void>;
+  /** Makes other processes that would migrate or restore wait until the transaction ends. */
+  lockSchema(transaction: Db): Promise<void>;
   /** Tells every other server process, if and when the transaction commits. */
   notifyOthers(transaction: Db, payload: string): Promise<void>;
   listen(listener: NoticeListener): Promise<void>;

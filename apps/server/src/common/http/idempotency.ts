@@ -3,6 +3,8 @@ import { DAY_MS } from "@bqs/domain/common";
 import type { FastifyRequest } from "fastify";
 import { sql } from "kysely";
 import type { ReadContext, WriteContext } from "../context";
+import { precompiled } from "../database/precompiled";
+import { insertRow } from "../database/rows";
 import type { Db } from "../database/types";
 import { invalid, Refusal } from "../errors";
 
@@ -21,7 +23,8 @@ export interface Attempt {
 
 /** Undefined for a request without an `Idempotency-Key`. */
 export function attemptOf(
-  { headers, method, url, body }: FastifyRequest,
+  { headers, method, url }: FastifyRequest,
+  validatedBody: unknown,
   secret = false,
 ): Attempt | undefined {
   const key = headers["idempotency-key"];
@@ -32,22 +35,25 @@ export function attemptOf(
   const hash = createHash("sha256").update(`${method} ${url}`);
   // The token is stored nowhere, so mixing it in keeps a password from being guessed from the fingerprint.
   if (secret) hash.update(headers.authorization ?? "");
-  for (const [name, value] of Object.entries(body ?? {})) {
+  for (const [name, value] of Object.entries(validatedBody ?? {})) {
     hash.update(`\n${name}=`).update(Buffer.isBuffer(value) ? value : JSON.stringify(value ?? null));
   }
   return { key, fingerprint: hash.digest("base64url") };
 }
 
+const answerUnder = precompiled((db, { userId, key }: { userId: string; key: string }) =>
+  db
+    .selectFrom("idempotencyKeys")
+    .select(["fingerprint", "status", "body"])
+    .where("userId", "=", userId)
+    .where("key", "=", key),
+);
+
 export async function storedAnswer(
   { db, caller }: ReadContext,
   { key, fingerprint }: Attempt,
 ): Promise<Answer | undefined> {
-  const stored = await db
-    .selectFrom("idempotencyKeys")
-    .select(["fingerprint", "status", "body"])
-    .where("userId", "=", caller.id)
-    .where("key", "=", key)
-    .executeTakeFirst();
+  const [stored] = await answerUnder(db, { userId: caller.id, key });
   if (!stored || stored.fingerprint === fingerprint) return stored;
   throw new Refusal(422, "key_reused", "This Idempotency-Key was already used for a different request.");
 }
@@ -62,10 +68,7 @@ export async function answerOnce(
   if (stored) return stored;
   const { db, caller, now } = context;
   const answer = await keepingConflicts(db, work);
-  await db
-    .insertInto("idempotencyKeys")
-    .values({ userId: caller.id, ...attempt, ...answer, createdAt: now })
-    .execute();
+  await insertRow(db, "idempotencyKeys", { userId: caller.id, ...attempt, ...answer, createdAt: now });
   return answer;
 }
 

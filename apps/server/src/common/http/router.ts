@@ -1,11 +1,27 @@
-import { belongsTo, errorBody, field, type Audience } from "@bqs/domain/common";
-import type { FastifyInstance, FastifyReply, FastifyRequest, HTTPMethods } from "fastify";
+import { belongsTo, type Audience } from "@bqs/domain/common";
+import { normalizeIP } from "@fastify/rate-limit";
+import type { FastifyInstance, FastifyReply, FastifyRequest, HTTPMethods, RouteOptions } from "fastify";
 import { z } from "zod";
 import { readContext, type Caller, type ReadContext, type Runtime, type WriteContext } from "../context";
+import { inSnapshot } from "../database/snapshot";
 import { forbidden } from "../errors";
-import { authenticate } from "../sessions";
+import { authenticate, callerOf } from "../sessions";
 import { changeBusiness } from "../transaction";
+import {
+  schemaOf,
+  statusOf,
+  type AnyContract,
+  type Contract,
+  type Download,
+  type Guarded,
+  type Input,
+  type Write,
+} from "./contract";
+import { acceptForms } from "./forms";
 import { answerOnce, attemptOf, storedAnswer, type Answer } from "./idempotency";
+import { seal, unseal } from "./sealing";
+
+export type { Download, Input };
 
 declare module "fastify" {
   interface FastifyRequest {
@@ -13,49 +29,8 @@ declare module "fastify" {
   }
 }
 
-interface Contract<Query, Body, Reply> {
-  summary: string;
-  query?: z.ZodType<Query>;
-  body?: z.ZodType<Body>;
-  /** Every answer passes through it, so a field that it does not name never leaves. Without it: 204. */
-  reply?: z.ZodType<Reply>;
-  status?: 200 | 201;
-  /** Also takes `multipart/form-data`, where a file arrives in the body as a Buffer. */
-  multipart?: boolean;
-}
-
-interface Guarded<Query, Body, Reply> extends Contract<Query, Body, Reply> {
-  who: Audience;
-}
-
-interface Write<Query, Body, Reply, Prepared> extends Guarded<Query, Body, Reply> {
-  /** Slow work such as hashing or parsing a file. It runs before the lock is taken. */
-  prepare?(context: ReadContext, input: Input<Query, Body>): Promise<Prepared>;
-  /** The body holds a password. */
-  secret?: boolean;
-  /** For a route that answers 201 to some bodies and 200 to others. */
-  creates?(body: Body): boolean;
-}
-
-export interface Input<Query, Body> {
-  /** The path's `:id`, where it has one. */
-  id: string;
-  query: Query;
-  body: Body;
-  /** The client's network address. */
-  address: string;
-}
-
-export interface Download {
-  contentType: string;
-  content: Buffer | string;
-  headers?: Record<string, string>;
-}
-
 type WriteLine = `${"POST" | "PUT" | "PATCH" | "DELETE"} /${string}`;
 type Handler<Context, Given, Reply> = (context: Context, input: Given) => Promise<NoInfer<Reply>>;
-
-const pathId = z.object({ id: field.id("Id") });
 
 /** Declares routes, so that each is guarded, validated and documented in the same way. */
 export class Router {
@@ -70,7 +45,7 @@ export class Router {
     handle: Handler<ReadContext, Input<Query, unknown>, Reply>,
   ): void {
     this.add(line, contract, async (request, reply) =>
-      send(reply, answer(contract, await handle(this.contextOf(request), inputOf(request)))),
+      send(reply, answer(contract, await this.look(request, handle))),
     );
   }
 
@@ -79,8 +54,8 @@ export class Router {
     contract: Guarded<Query, unknown, never>,
     handle: Handler<ReadContext, Input<Query, unknown>, Download>,
   ): void {
-    this.add(line, { ...contract, status: 200 }, async (request, reply) => {
-      const { contentType, content, headers = {} } = await handle(this.contextOf(request), inputOf(request));
+    this.add(line, { ...contract, download: true }, async (request, reply) => {
+      const { contentType, content, headers = {} } = await this.look(request, handle);
       return reply.type(contentType).headers(headers).send(content);
     });
   }
@@ -92,20 +67,30 @@ export class Router {
     handle: Handler<WriteContext, Input<Query, Body> & { prepared: Prepared }, Reply>,
   ): void {
     this.add(line, contract, async (request, reply) => {
-      const { caller } = request;
+      const { businessId, tokenHash } = request.caller;
       const input = inputOf<Query, Body>(request);
-      const attempt = attemptOf(request, contract.secret);
+      const attempt = attemptOf(
+        request,
+        contract.body && input.body,
+        contract.secret || contract.secretReply,
+      );
       const repeated = contract.prepare && attempt && (await storedAnswer(this.contextOf(request), attempt));
       if (repeated) return send(reply, repeated);
       const prepared = (await contract.prepare?.(this.contextOf(request), input)) as Prepared;
-      const outcome = await changeBusiness(this.runtime, caller.businessId, (db, announcer) => {
-        const context = { ...readContext(db, caller, this.runtime.clock()), ...announcer };
+      const outcome = await changeBusiness(this.runtime, businessId, async (db, announcer) => {
+        const now = this.runtime.clock();
+        // Checked again under the lock: a body can take minutes to arrive, and rights can end meanwhile.
+        const caller = admit(contract.who, await callerOf(db, tokenHash, now));
+        const context = { ...readContext(db, caller, now), ...announcer };
         const work = async (): Promise<Answer> =>
           answer(
             contract.creates?.(input.body) ? { ...contract, status: 201 } : contract,
             await handle(context, { ...input, prepared }),
           );
-        return attempt ? answerOnce(context, attempt, work) : work();
+        if (!attempt) return work();
+        if (!contract.secretReply) return answerOnce(context, attempt, work);
+        const token = tokenOf(request);
+        return unseal(await answerOnce(context, attempt, async () => seal(await work(), token)), token);
       });
       return send(reply, outcome);
     });
@@ -122,54 +107,72 @@ export class Router {
     );
   }
 
+  private look<Query, Reply>(
+    request: FastifyRequest,
+    handle: (context: ReadContext, input: Input<Query, unknown>) => Promise<Reply>,
+  ): Promise<Reply> {
+    const { database, clock } = this.runtime;
+    return inSnapshot(database.db, (db) =>
+      handle(readContext(db, request.caller, clock()), inputOf(request)),
+    );
+  }
+
   private contextOf({ caller }: FastifyRequest): ReadContext {
     return readContext(this.runtime.database.db, caller, this.runtime.clock());
   }
 
   private add(
     line: string,
-    contract: Contract<unknown, unknown, unknown> & { who?: Audience },
+    contract: AnyContract,
     handler: (request: FastifyRequest, reply: FastifyReply) => Promise<FastifyReply>,
   ): void {
     const [method, url] = line.split(" ") as [HTTPMethods, string];
-    const { who, summary, query, body, reply, multipart } = contract;
-    this.app.route({
+    const { who, multipart, jsonFields } = contract;
+    const route: RouteOptions = {
       method,
       url,
-      schema: {
-        summary,
-        tags: [url.split("/")[1] ?? ""],
-        ...(who && { description: `Who may: ${who}.`, security: [{ bearer: [] }] }),
-        ...(multipart && { consumes: ["application/json", "multipart/form-data"] }),
-        ...(url.includes(":id") && { params: pathId }),
-        ...(query && { querystring: query }),
-        ...(body && { body }),
-        response: { [statusOf(contract)]: reply ?? z.unknown(), "4xx": errorBody },
-      },
+      schema: schemaOf(url, contract),
       // Before the body is read, so that strangers cannot make the server parse anything.
       onRequest: async (request) => {
-        if (!who) return;
-        const token = request.headers.authorization?.replace(/^Bearer\s+/i, "") ?? "";
-        request.caller = await authenticate(this.runtime, token);
-        if (!belongsTo(who, request.caller)) throw forbidden();
+        if (who) request.caller = admit(who, await authenticate(this.runtime, tokenOf(request)));
       },
       handler,
+    };
+    if (!multipart) return void this.app.route(route);
+    void this.app.register(async (scope) => {
+      await acceptForms(scope, jsonFields);
+      scope.route(route);
     });
   }
 }
 
+function admit(who: Audience, caller: Caller): Caller {
+  if (!belongsTo(who, caller)) throw forbidden();
+  return caller;
+}
+
+function tokenOf({ headers }: FastifyRequest): string {
+  return headers.authorization?.replace(/^Bearer\s+/i, "") ?? "";
+}
+
 function inputOf<Query, Body>({ params, query, body, ip }: FastifyRequest): Input<Query, Body> {
-  return { id: (params as { id: string }).id, query: query as Query, body: body as Body, address: ip };
+  const { id } = params as { id: string };
+  return { id, query: query as Query, body: body as Body, address: normalizeIP(ip ?? "") };
 }
 
-function statusOf({ status, reply }: Contract<unknown, unknown, unknown>): number {
-  return status ?? (reply ? 200 : 204);
+const compiledSchemas = new WeakMap<z.ZodType, z.ZodType>();
+
+/** The same schema as generated code, made when a route first answers so that starting stays quick. */
+function compiled(schema: z.ZodType): z.ZodType {
+  const fast = compiledSchemas.get(schema) ?? z.compile(schema);
+  compiledSchemas.set(schema, fast);
+  return fast;
 }
 
-function answer(contract: Contract<unknown, unknown, unknown>, value: unknown): Answer {
+function answer(contract: AnyContract, value: unknown): Answer {
   return {
     status: statusOf(contract),
-    body: contract.reply ? JSON.stringify(contract.reply.parse(value)) : "",
+    body: contract.reply ? JSON.stringify(compiled(contract.reply).parse(value)) : "",
   };
 }
 

@@ -1,6 +1,7 @@
 import { randomInt } from "node:crypto";
 import { INVITE_CODE_LENGTH } from "@bqs/domain/accounts";
 import { DAY_MS } from "@bqs/domain/common";
+import { updateRow } from "../../common/database/rows";
 import type { Db } from "../../common/database/types";
 import { hashSecret } from "../../common/sessions";
 
@@ -28,20 +29,12 @@ export async function issueInviteCode(
     .executeTakeFirst();
   if (taken) return issueInviteCode(db, businessId, now);
   const expiresAt = daysAfter(now, 7);
-  await db
-    .updateTable("businesses")
-    .set({ inviteCode, inviteExpiresAt: expiresAt })
-    .where("id", "=", businessId)
-    .execute();
+  await updateRow(db, "businesses", { id: businessId, inviteCode, inviteExpiresAt: expiresAt });
   return { inviteCode, expiresAt };
 }
 
 export async function endInviteCode(db: Db, businessId: string): Promise<void> {
-  await db
-    .updateTable("businesses")
-    .set({ inviteCode: null, inviteExpiresAt: null })
-    .where("id", "=", businessId)
-    .execute();
+  await updateRow(db, "businesses", { id: businessId, inviteCode: null, inviteExpiresAt: null });
 }
 
 export async function issueResetCode(
@@ -51,10 +44,6 @@ export async function issueResetCode(
 ): Promise<{ code: string; expiresAt: string }> {
   const code = randomCode(RESET_CODE_LENGTH);
   const expiresAt = daysAfter(now, 1);
-  await db
-    .updateTable("users")
-    .set({ resetCodeHash: hashSecret(code), resetExpiresAt: expiresAt })
-    .where("id", "=", userId)
-    .execute();
+  await updateRow(db, "users", { id: userId, resetCodeHash: hashSecret(code), resetExpiresAt: expiresAt });
   return { code, expiresAt };
 }

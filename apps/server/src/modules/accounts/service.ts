@@ -1,6 +1,7 @@
 import type { PasswordChange, PasswordReset, SignedIn, SignInInput } from "@bqs/domain/accounts";
 import { limitGuesses } from "../../common/attempts";
 import type { Announcer, Caller, Runtime, WriteContext } from "../../common/context";
+import { updateRow } from "../../common/database/rows";
 import type { Db } from "../../common/database/types";
 import { conflict, Refusal } from "../../common/errors";
 import { deactivated, hashSecret, startSession } from "../../common/sessions";
@@ -14,14 +15,19 @@ export async function signIn(
   { email, password }: SignInInput,
   address: string,
 ): Promise<SignedIn> {
-  const { db } = runtime.database;
-  const user = await limitGuesses(runtime, guessesAt(email, address), async () => {
-    const known = await findUserByEmail(db, email);
+  const wrong = new Refusal(401, "wrong_password", "The e-mail or the password is wrong.");
+  const checked = await limitGuesses(runtime, guessesAt(email, address), async () => {
+    const known = await findUserByEmail(runtime.database.db, email);
     if ((await passwordMatches(known, password)) && known) return known;
-    throw new Refusal(401, "wrong_password", "The e-mail or the password is wrong.");
+    throw wrong;
   });
-  if (!user.active) throw deactivated();
-  return { token: await startSession(db, user.id, runtime.clock().toISOString()), user: toUser(user) };
+  return changeBusiness(runtime, checked.businessId, async (db) => {
+    // A change of password during the check has ended the other sign-ins, and this one must not slip past it.
+    const user = await findUserByEmail(db, email);
+    if (user?.passwordHash !== checked.passwordHash) throw wrong;
+    if (!user.active) throw deactivated();
+    return { token: await startSession(db, user.id, runtime.clock().toISOString()), user: toUser(user) };
+  });
 }
 
 export async function signOut({ db, caller, accessChanged }: WriteContext): Promise<void> {
@@ -53,11 +59,7 @@ export async function replacePassword(
   passwordHash: string,
   keptTokenHash = "",
 ): Promise<void> {
-  await db
-    .updateTable("users")
-    .set({ passwordHash, resetCodeHash: null, resetExpiresAt: null })
-    .where("id", "=", userId)
-    .execute();
+  await updateRow(db, "users", { id: userId, passwordHash, resetCodeHash: null, resetExpiresAt: null });
   await db
     .deleteFrom("sessions")
     .where("userId", "=", userId)

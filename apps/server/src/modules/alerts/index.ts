@@ -1,1 +1,1 @@
-export { alertOwners, alertUser, forgetOwnerAlerts } from "./service";
+export { alertOwners, alertUser, forgetOwnerAlerts, type NewAlert } from "./service";

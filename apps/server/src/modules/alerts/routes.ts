@@ -1,12 +1,17 @@
 import { alert, alertChanges, alertPage, alertQuery } from "@bqs/domain/alerts";
 import type { Router } from "../../common/http/router";
-import { listAlerts, markAlert, markAllAlertsRead } from "./service";
+import { getAlert, listAlerts, markAlert, markAllAlertsRead } from "./service";
 
 export function alertsRoutes(router: Router): void {
   router.read(
     "GET /alerts",
     { who: "member", summary: "List your alerts, newest first", query: alertQuery, reply: alertPage },
     (context, { query }) => listAlerts(context, query),
+  );
+  router.read(
+    "GET /alerts/:id",
+    { who: "member", summary: "Read an alert", reply: alert },
+    (context, { id }) => getAlert(context, id),
   );
   router.write(
     "PATCH /alerts/:id",

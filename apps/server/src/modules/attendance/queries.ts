@@ -3,14 +3,13 @@ import {
   statusWithoutRecord,
   type AttendanceDay,
   type AttendanceQuery,
-  type WorkCalendar,
 } from "@bqs/domain/attendance";
-import { addDays, dayIn, daysBetween, eachDay, field, LIMITS, type Day, type Page } from "@bqs/domain/common";
+import { addDays, daysBetween, eachDay, field, LIMITS, type Day, type Page } from "@bqs/domain/common";
 import type { ReadContext } from "../../common/context";
 import { readCursor, writeCursor } from "../../common/database/paging";
 import type { Row } from "../../common/database/types";
 import { found, invalid, notFound } from "../../common/errors";
-import { readSettings } from "../settings";
+import { readCalendars, type DayFilter } from "./calendar";
 
 const DEFAULT_RANGE_DAYS = 31;
 
@@ -24,72 +23,68 @@ export const NO_RECORD = {
   recordedOffline: 0,
 } as const;
 
-/** Every day with a status, newest first: of one person, or else of all employees. */
-export async function readDays(
+/**
+ * Every day with a status, newest first. It reads a few days at a time, so that a caller who
+ * stops after `expected` of them does not pay for the whole range.
+ */
+async function* eachStatus(
   context: ReadContext,
-  from: Day,
-  to: Day,
-  userId?: string,
-): Promise<AttendanceDay[]> {
-  const { db, caller, today } = context;
-  const team = await db
-    .selectFrom("users")
-    .select(["id", "name", "role", "createdAt"])
-    .where("businessId", "=", caller.businessId)
-    .orderBy("id")
-    .execute();
-  const people = team.filter(({ id, role }) => (userId ? id === userId : role === "employee"));
-  if (people.length === 0) return [];
-  const ids = people.map(({ id }) => id);
-  const { daysOff } = await readSettings(context);
-  const rows = await db
-    .selectFrom("attendance")
-    .selectAll()
-    .where("userId", "in", ids)
-    .where("date", ">=", from)
-    .where("date", "<=", to)
-    .execute();
-  const leaves = await db
-    .selectFrom("leaves")
-    .select(["userId", "from", "to"])
-    .where("userId", "in", ids)
-    .where("status", "=", "approved")
-    .where("to", ">=", from)
-    .execute();
-  const spans = await db.selectFrom("offDutySpans").selectAll().where("userId", "in", ids).execute();
-
-  const records = new Map(rows.map((row) => [attendanceId(row.userId, row.date), row]));
-  const names = new Map(team.map(({ id, name }) => [id, name]));
-  const calendars = people.map(({ id, role, createdAt }): [string, WorkCalendar] => [
-    id,
-    {
-      today,
-      daysOff,
-      // An owner is never absent.
-      joinedOn: role === "owner" ? today : dayIn(createdAt, caller.timeZone),
-      approvedLeave: leaves.filter((leave) => leave.userId === id),
-      offDuty: spans.filter((span) => span.userId === id),
-    },
-  ]);
-  const days = eachDay(from, to).reverse();
-  return days.flatMap((date) =>
-    calendars.flatMap(([id, calendar]) => {
-      const record = records.get(attendanceId(id, date));
-      if (record) return toDay(record, names);
-      const status = statusWithoutRecord(date, calendar);
-      return status ? toDay({ ...NO_RECORD, userId: id, date, status }, names) : [];
-    }),
-  );
+  filter: DayFilter,
+  expected: number,
+): AsyncGenerator<AttendanceDay[]> {
+  const { calendars, names } = await readCalendars(context, filter);
+  if (calendars.size === 0) return;
+  for (let to = filter.to, span = Math.ceil(expected / calendars.size); to >= filter.from; span *= 2) {
+    const from = daysBetween(filter.from, to) > span ? addDays(to, -span) : filter.from;
+    const rows = await readRecords(context, { ...filter, from, to });
+    const records = new Map(rows.map((row) => [attendanceId(row.userId, row.date), row]));
+    for (const date of eachDay(from, to).reverse()) {
+      yield [...calendars].flatMap(([userId, calendar]) => {
+        const record = records.get(attendanceId(userId, date));
+        if (record) return toDay(record, names);
+        const status = statusWithoutRecord(date, calendar);
+        return status ? toDay({ ...NO_RECORD, userId, date, status }, names) : [];
+      });
+    }
+    to = addDays(from, -1);
+  }
 }
 
-function toDay(row: Omit<Row<"attendance">, "businessId">, names: Map<string, string>): AttendanceDay {
+type DayRecord = Omit<Row<"attendance">, "businessId"> & { editedByName?: string | null };
+
+function readRecords({ db, caller }: ReadContext, { from, to, userId }: DayFilter): Promise<DayRecord[]> {
+  const records = db
+    .selectFrom("attendance")
+    .leftJoin("users", "users.id", "editedBy")
+    .selectAll("attendance")
+    .select("users.name as editedByName")
+    .where("date", ">=", from)
+    .where("date", "<=", to);
+  return (
+    userId
+      ? records.where("userId", "=", userId)
+      : records.where("attendance.businessId", "=", caller.businessId)
+  ).execute();
+}
+
+/** One person's day, if it has a status. */
+export async function findDay(
+  context: ReadContext,
+  userId: string,
+  date: Day,
+): Promise<AttendanceDay | undefined> {
+  const { value } = await eachStatus(context, { from: date, to: date, userId }, 1).next();
+  return value?.[0];
+}
+
+function toDay(row: DayRecord, names: Map<string, string>): AttendanceDay {
   return {
     ...row,
     id: attendanceId(row.userId, row.date),
     userName: names.get(row.userId) ?? "",
     status: row.underLeave ? "on_leave" : row.status,
     recordedOffline: row.recordedOffline === 1,
-    editedByName: names.get(row.editedBy ?? "") ?? null,
+    editedByName: row.editedByName ?? null,
   };
 }
 
@@ -105,15 +100,22 @@ export async function listAttendance(
     throw invalid("to", `From and To can cover at most ${LIMITS.days} days.`);
   }
   const userId = query.userId ?? (caller.role === "owner" ? undefined : caller.id);
-  const days = userId && !maySee(context, userId) ? [] : await readDays(context, from, to, userId);
+  if (query.archived || (userId && !maySee(context, userId))) return { items: [], nextCursor: null };
+
   const [lastDate = to, lastUserId = ""] = query.cursor ? readCursor(query.cursor, 2) : [];
-  const rest = days.filter(
-    (day) => day.date < lastDate || (day.date === lastDate && day.userId > lastUserId),
-  );
+  if (!isDay(lastDate)) throw invalid("cursor", "Cursor is not one that this list gave out.");
+  const filter = { from, to: lastDate < to ? lastDate : to, userId, q: query.q };
+  const rest: AttendanceDay[] = [];
+  for await (const days of eachStatus(context, filter, query.limit)) {
+    rest.push(...days.filter((day) => day.date < lastDate || day.userId > lastUserId));
+    if (rest.length > query.limit) break;
+  }
   const items = rest.slice(0, query.limit);
   const last = items.at(-1);
   return { items, nextCursor: rest.length > query.limit ? writeCursor([last?.date, last?.userId]) : null };
 }
+
+const isDay = (text: string): boolean => field.day("Date").safeParse(text).success;
 
 const maySee = ({ caller }: ReadContext, userId: string): boolean =>
   caller.role === "owner" || caller.id === userId;
@@ -127,12 +129,12 @@ export async function locateDay(context: ReadContext, id: string): Promise<{ use
     .where("id", "=", userId)
     .where("businessId", "=", context.caller.businessId)
     .executeTakeFirst();
-  if (person && maySee(context, userId) && field.day("Date").safeParse(date).success) return { userId, date };
+  if (person && maySee(context, userId) && isDay(date)) return { userId, date };
   throw notFound("That day");
 }
 
 export async function getDay(context: ReadContext, userId: string, date: Day): Promise<AttendanceDay> {
-  return found((await readDays(context, date, date, userId))[0], "That day");
+  return found(await findDay(context, userId, date), "That day");
 }
 
 export function findRecord(

@@ -13,7 +13,7 @@ import { toBit } from "../../common/database/columns";
 import type { Row } from "../../common/database/types";
 import { conflict, invalid } from "../../common/errors";
 import { readSettings } from "../settings";
-import { findRecord, getDay, locateDay, NO_RECORD, readDays } from "./queries";
+import { findDay, findRecord, getDay, locateDay, NO_RECORD } from "./queries";
 import { latestShift } from "./today";
 
 const OUT_BEFORE_IN = "Check-out must come after check-in.";
@@ -98,7 +98,7 @@ export async function correctDay(
     (correction.checkIn && arrivalStatus(correction.checkIn, await readSettings(context)));
   if (decided) return store(context, { ...record, status: decided, underLeave: 0 });
 
-  const status = before?.status ?? (await readDays(context, date, date, userId))[0]?.status;
+  const status = before?.status ?? (await findDay(context, userId, date))?.status;
   if (!status) throw conflict("no_status", "Status is required: this day has none yet.", "status");
   return store(context, { ...record, status });
 }

@@ -2,7 +2,7 @@ import type { AttendanceCounts, AttendanceStatus, OwnAttendance } from "@bqs/dom
 import { addDays, DAY_MS, dayIn } from "@bqs/domain/common";
 import type { ReadContext } from "../../common/context";
 import type { Row } from "../../common/database/types";
-import { getDay, readDays } from "./queries";
+import { findDay, getDay } from "./queries";
 
 /** The caller's latest check-in in the 24 hours up to `at`. */
 export function latestShift({ db, caller }: ReadContext, at: string): Promise<Row<"attendance"> | undefined> {
@@ -19,27 +19,40 @@ export function latestShift({ db, caller }: ReadContext, at: string): Promise<Ro
 
 export async function ownAttendanceToday(context: ReadContext): Promise<OwnAttendance> {
   const { caller, now } = context;
-  const [today = null] = await readDays(context, context.today, context.today, caller.id);
+  const today = (await findDay(context, caller.id, context.today)) ?? null;
   const shift = await latestShift(context, now);
   return { today, open: shift && !shift.checkOut ? await getDay(context, caller.id, shift.date) : null };
 }
 
-export async function attendanceToday(context: ReadContext): Promise<AttendanceCounts> {
-  const { db, caller, today } = context;
-  const employees = await db
+/** Counted in the database, so that Home costs the same for a large team. */
+export function attendanceToday({ db, caller, today }: ReadContext): Promise<AttendanceCounts> {
+  const approvedLeave = db
+    .selectFrom("leaves")
+    .select("leaves.userId")
+    .where("leaves.businessId", "=", caller.businessId)
+    .where("leaves.status", "=", "approved")
+    .where("from", "<=", today)
+    .where("to", ">=", today);
+  return db
     .selectFrom("users")
-    .select("id")
-    .where("businessId", "=", caller.businessId)
+    .leftJoin("attendance", (join) => join.onRef("userId", "=", "users.id").on("date", "=", today))
+    .where("users.businessId", "=", caller.businessId)
     .where("role", "=", "employee")
     .where("active", "=", 1)
-    .execute();
-  const statuses = new Map((await readDays(context, today, today)).map((day) => [day.userId, day.status]));
-  const count = (status: AttendanceStatus): number =>
-    employees.filter(({ id }) => statuses.get(id) === status).length;
-  return {
-    employees: employees.length,
-    present: count("present") + count("late"),
-    late: count("late"),
-    onLeave: count("on_leave"),
-  };
+    .select(({ fn, eb }) => {
+      const recorded = (...statuses: AttendanceStatus[]) =>
+        eb("status", "in", statuses).and("underLeave", "=", 0);
+      const onLeave = eb.or([
+        recorded("on_leave"),
+        eb("underLeave", "=", 1),
+        eb("status", "is", null).and("users.id", "in", approvedLeave),
+      ]);
+      return [
+        fn.countAll<number>().as("employees"),
+        fn.countAll<number>().filterWhere(recorded("present", "late")).as("present"),
+        fn.countAll<number>().filterWhere(recorded("late")).as("late"),
+        fn.countAll<number>().filterWhere(onLeave).as("onLeave"),
+      ];
+    })
+    .executeTakeFirstOrThrow();
 }

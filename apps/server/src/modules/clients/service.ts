@@ -1,16 +1,18 @@
-import type {
-  Client,
-  ClientChanges,
-  ClientDetail,
-  ClientInput,
-  ClientPage,
-  ClientQuery,
-  LeadStatus,
+import {
+  LEAD_STATUSES,
+  type Client,
+  type ClientChanges,
+  type ClientDetail,
+  type ClientInput,
+  type ClientPage,
+  type ClientQuery,
+  type LeadStatus,
 } from "@bqs/domain/clients";
-import { fold } from "@bqs/domain/common";
+import { fold, tally } from "@bqs/domain/common";
 import type { ReadContext, WriteContext } from "../../common/context";
-import { ifGiven, newId, toBit } from "../../common/database/columns";
+import { newId, toBit } from "../../common/database/columns";
 import { fetchPage, matchesSearch } from "../../common/database/paging";
+import { updateRow } from "../../common/database/rows";
 import type { Row } from "../../common/database/types";
 import { conflict, found } from "../../common/errors";
 
@@ -36,13 +38,10 @@ export async function listClients({ db, caller }: ReadContext, query: ClientQuer
   const page = { ...rows, items: rows.items.map(toClient) };
   if (query.cursor) return page;
 
-  const counts = { all: 0, new: 0, contacted: 0, quoted: 0, won: 0, lost: 0 };
-  const stages = matching.select(["leadStatus", db.fn.countAll<number>().as("count")]).groupBy("leadStatus");
-  for (const { leadStatus, count } of await stages.execute()) {
-    counts[leadStatus] = count;
-    counts.all += count;
-  }
-  return { ...page, counts };
+  const stages = matching
+    .select(["leadStatus as status", db.fn.countAll<number>().as("count")])
+    .groupBy("leadStatus");
+  return { ...page, counts: tally(LEAD_STATUSES, await stages.execute()) };
 }
 
 export async function getClient({ db, caller }: ReadContext, id: string): Promise<ClientDetail> {
@@ -89,11 +88,12 @@ export async function changeClient(
 ): Promise<ClientDetail> {
   const before = await getClient(context, id);
   const after = { ...before, ...changes };
-  await context.db
-    .updateTable("clients")
-    .set({ ...changes, ...searchColumns(after), archived: ifGiven(changes.archived, toBit) })
-    .where("id", "=", id)
-    .execute();
+  await updateRow(context.db, "clients", {
+    id,
+    ...changes,
+    ...searchColumns(after),
+    archived: toBit(after.archived),
+  });
   context.changed("clients");
   if (after.name !== before.name || after.phone !== before.phone) await announceNewContact(context, id);
   return after;
@@ -117,7 +117,8 @@ export async function setLeadStatus(
   id: string,
   leadStatus: LeadStatus,
 ): Promise<void> {
-  await changeClient(context, id, { leadStatus });
+  await updateRow(context.db, "clients", { id, leadStatus });
+  context.changed("clients");
 }
 
 export async function deleteClient(context: WriteContext, id: string): Promise<void> {

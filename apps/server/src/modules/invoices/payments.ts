@@ -8,6 +8,7 @@ import {
 } from "@bqs/domain/invoices";
 import type { WriteContext } from "../../common/context";
 import { newId } from "../../common/database/columns";
+import { updateRow } from "../../common/database/rows";
 import { conflict } from "../../common/errors";
 import { recordIncome } from "../ledger";
 import { getInvoice, getPayment } from "./queries";
@@ -23,16 +24,13 @@ interface Receipt {
 /** The only place that moves an invoice's `paid`, so it and the ledger always move together. */
 async function book(context: WriteContext, invoice: Invoice, { reason, ...receipt }: Receipt): Promise<void> {
   const paid = Money.sum([invoice.paid, receipt.amount]);
-  await context.db
-    .updateTable("invoices")
-    .set({
-      paid: Money.toSteps(paid),
-      status: statusFor(invoice.total, paid),
-      // An invoice that has a balance again must not stay hidden.
-      archived: 0,
-    })
-    .where("id", "=", invoice.id)
-    .execute();
+  await updateRow(context.db, "invoices", {
+    id: invoice.id,
+    paid: Money.toSteps(paid),
+    status: statusFor(invoice.total, paid),
+    // An invoice that has a balance again must not stay hidden.
+    archived: 0,
+  });
   const note = [invoice.number, invoice.clientName, reason].filter(Boolean).join(" · ");
   await recordIncome(context, { ...receipt, invoiceId: invoice.id, note });
   context.changed("invoices");
@@ -64,14 +62,12 @@ export async function recordPayment(context: WriteContext, input: PaymentInput):
 }
 
 export async function reversePayment(context: WriteContext, id: string, reason: string): Promise<Payment> {
-  const { invoiceId, amount, reversedAt } = await getPayment(context, id);
+  const { invoiceId, amount, date: paidOn, reversedAt } = await getPayment(context, id);
   if (reversedAt) throw conflict("reversed", "This payment has already been reversed.");
-  await context.db
-    .updateTable("payments")
-    .set({ reversedAt: context.now, reverseReason: reason })
-    .where("id", "=", id)
-    .execute();
-  const reversal = { refId: id, amount: -amount, date: context.today, category: "Payment reversed", reason };
+  await updateRow(context.db, "payments", { id, reversedAt: context.now, reverseReason: reason });
+  // A post-dated payment is taken back on its own day, or this month would lose income that it never had.
+  const date = paidOn > context.today ? paidOn : context.today;
+  const reversal = { refId: id, amount: -amount, date, category: "Payment reversed", reason };
   await book(context, await getInvoice(context, invoiceId), reversal);
   return getPayment(context, id);
 }
@@ -86,7 +82,7 @@ export async function changePayment(
   if (amount !== stored.amount || date !== stored.date || archived) {
     throw conflict("payment_fixed", "Only a payment's method can change. Reverse it and record it again.");
   }
-  await context.db.updateTable("payments").set({ method }).where("id", "=", id).execute();
+  await updateRow(context.db, "payments", { id, method });
   context.changed("invoices");
   context.changed("payments");
   return { ...stored, method };

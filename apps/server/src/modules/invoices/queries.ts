@@ -1,13 +1,14 @@
-import { Money, Percent, type Page } from "@bqs/domain/common";
-import type {
-  Invoice,
-  InvoiceDetail,
-  InvoicePage,
-  InvoiceQuery,
-  InvoiceStatus,
-  Payment,
-  PaymentQuery,
-  UnpaidInvoices,
+import { Money, Percent, tally, type Page } from "@bqs/domain/common";
+import {
+  INVOICE_STATUSES,
+  type Invoice,
+  type InvoiceDetail,
+  type InvoicePage,
+  type InvoiceQuery,
+  type InvoiceStatus,
+  type Payment,
+  type PaymentQuery,
+  type UnpaidInvoices,
 } from "@bqs/domain/invoices";
 import type { ReadContext } from "../../common/context";
 import { toBit } from "../../common/database/columns";
@@ -21,11 +22,21 @@ const DUE: InvoiceStatus[] = ["unpaid", "partly_paid"];
 type InvoiceRow = Row<"invoices"> & { clientName: string };
 
 function invoicesOf({ db, caller }: ReadContext) {
-  return db
-    .selectFrom("invoices")
-    .innerJoin("clients", "clients.id", "invoices.clientId")
-    .where("invoices.businessId", "=", caller.businessId);
+  return db.selectFrom("invoices").where("invoices.businessId", "=", caller.businessId);
 }
+
+type Invoices = ReturnType<typeof invoicesOf>;
+
+const withClient = (invoices: Invoices) => invoices.innerJoin("clients", "clients.id", "invoices.clientId");
+
+const rowsOf = (invoices: Invoices) =>
+  withClient(invoices).selectAll("invoices").select("clients.name as clientName");
+
+/** The ids of the invoices that a search finds, by their number or their client. */
+const foundBy = (context: ReadContext, search: string) =>
+  withClient(invoicesOf(context))
+    .where(matchesSearch(search, "invoices.search", "clients.sortName"))
+    .select("invoices.id");
 
 function paymentsOf({ db, caller }: ReadContext) {
   return db.selectFrom("payments").selectAll().where("businessId", "=", caller.businessId);
@@ -35,18 +46,19 @@ const toPayment = (row: Row<"payments">): Payment => ({ ...row, amount: Money.fr
 
 async function withLines({ db, today }: ReadContext, rows: InvoiceRow[]): Promise<Invoice[]> {
   if (rows.length === 0) return [];
-  const ids = rows.map(({ id }) => id);
+  const linesOf = new Map(rows.map(({ id }): [string, Invoice["lines"]] => [id, []]));
   const lines = await db
     .selectFrom("invoiceLines")
     .selectAll()
-    .where("invoiceId", "in", ids)
+    .where("invoiceId", "in", [...linesOf.keys()])
     .orderBy("position")
     .execute();
+  for (const line of lines) linesOf.get(line.invoiceId)?.push(toLine(line));
   return rows.map((row) => {
     const isDue = DUE.includes(row.status);
     return {
       ...row,
-      lines: lines.filter(({ invoiceId }) => invoiceId === row.id).map(toLine),
+      lines: linesOf.get(row.id) ?? [],
       taxPct: Percent.fromSteps(row.taxPct),
       subtotal: Money.fromSteps(row.subtotal),
       taxTotal: Money.fromSteps(row.taxTotal),
@@ -60,11 +72,7 @@ async function withLines({ db, today }: ReadContext, rows: InvoiceRow[]): Promis
 }
 
 export async function getInvoice(context: ReadContext, id: string): Promise<InvoiceDetail> {
-  const rows = await invoicesOf(context)
-    .selectAll("invoices")
-    .select("clients.name as clientName")
-    .where("invoices.id", "=", id)
-    .execute();
+  const rows = await rowsOf(invoicesOf(context).where("invoices.id", "=", id)).execute();
   const [invoice] = await withLines(context, rows);
   const payments = await paymentsOf(context)
     .where("invoiceId", "=", id)
@@ -77,29 +85,24 @@ export async function getInvoice(context: ReadContext, id: string): Promise<Invo
 export async function listInvoices(context: ReadContext, query: InvoiceQuery): Promise<InvoicePage> {
   let matching = invoicesOf(context).where("invoices.archived", "=", toBit(query.archived));
   if (query.clientId) matching = matching.where("invoices.clientId", "=", query.clientId);
-  if (query.q) matching = matching.where(matchesSearch(query.q, "invoices.search", "clients.sortName"));
+  if (query.q) matching = matching.where("invoices.id", "in", foundBy(context, query.q));
   const wanted = query.status
     ? matching.where("invoices.status", "in", query.status === "due" ? DUE : [query.status])
     : matching;
   const { items, nextCursor } = await fetchPage(
-    wanted.selectAll("invoices").select("clients.name as clientName"),
+    rowsOf(wanted),
     { by: ["invoices.id"], direction: "desc" },
     query,
   );
   const page = { items: await withLines(context, items), nextCursor };
   if (query.cursor) return page;
 
-  const counts = { all: 0, due: 0, unpaid: 0, partly_paid: 0, paid: 0, void: 0 };
   const groups = await matching
     .select(({ fn }) => ["invoices.status", fn.countAll<number>().as("count")])
     .groupBy("invoices.status")
     .execute();
-  for (const { status, count } of groups) {
-    counts[status] = count;
-    counts.all += count;
-    if (DUE.includes(status)) counts.due += count;
-  }
-  return { ...page, counts };
+  const counts = tally(INVOICE_STATUSES, groups);
+  return { ...page, counts: { ...counts, due: counts.unpaid + counts.partly_paid } };
 }
 
 export async function unpaidSummary({ db, caller, today }: ReadContext): Promise<UnpaidInvoices> {
@@ -123,8 +126,9 @@ export async function getPayment(context: ReadContext, id: string): Promise<Paym
 export async function listPayments(context: ReadContext, query: PaymentQuery): Promise<Page<Payment>> {
   // A payment is never archived.
   if (query.archived) return { items: [], nextCursor: null };
-  const all = paymentsOf(context);
-  const wanted = query.invoiceId ? all.where("invoiceId", "=", query.invoiceId) : all;
+  let wanted = paymentsOf(context);
+  if (query.invoiceId) wanted = wanted.where("invoiceId", "=", query.invoiceId);
+  if (query.q) wanted = wanted.where("invoiceId", "in", foundBy(context, query.q));
   const { items, nextCursor } = await fetchPage(wanted, { by: ["date", "id"], direction: "desc" }, query);
   return { items: items.map(toPayment), nextCursor };
 }

@@ -2,14 +2,16 @@ import { addDays, fold } from "@bqs/domain/common";
 import {
   PAYMENT_TERM_DAYS,
   statusFor,
+  whyLinesAreFixed,
   type InvoiceChanges,
   type InvoiceDetail,
   type InvoiceInput,
 } from "@bqs/domain/invoices";
-import type { LineInput } from "@bqs/domain/quotations";
+import { documentTotals, type LineInput } from "@bqs/domain/quotations";
 import type { ReadContext, WriteContext } from "../../common/context";
 import { newId, toBit } from "../../common/database/columns";
 import { nextDocumentNumber } from "../../common/database/counters";
+import { updateRow } from "../../common/database/rows";
 import { conflict, invalid } from "../../common/errors";
 import { getClient } from "../clients";
 import { checkLineItems, getQuotation, priceLines, storedTotals, toLineRow } from "../quotations";
@@ -23,7 +25,11 @@ interface Content {
   taxPct: number;
 }
 
-async function quotedContent(context: ReadContext, quotationId: string): Promise<Content> {
+async function quotedContent(
+  context: ReadContext,
+  quotationId: string,
+  given: InvoiceInput,
+): Promise<Content> {
   const quotation = await getQuotation(context, quotationId);
   if (quotation.status !== "confirmed" || quotation.withdrawnAt) {
     throw conflict("not_confirmed", "Only a confirmed quotation that is not withdrawn can be invoiced.");
@@ -31,6 +37,10 @@ async function quotedContent(context: ReadContext, quotationId: string): Promise
   if (quotation.invoiceId) {
     const { number } = await getInvoice(context, quotation.invoiceId);
     throw conflict("already_invoiced", `${quotation.number} already has invoice ${number}.`);
+  }
+  const { clientId, lines, taxPct } = { ...quotation, ...given };
+  if (clientId !== quotation.clientId || documentTotals(lines, taxPct).total !== quotation.total) {
+    throw conflict("locked", `An invoice of ${quotation.number} takes its client, lines and tax from it.`);
   }
   return quotation;
 }
@@ -60,7 +70,7 @@ export async function createInvoice(context: WriteContext, input: InvoiceInput):
   const { db, caller, today } = context;
   const { quotationId, dueDate = addDays(today, PAYMENT_TERM_DAYS) } = input;
   const { clientId, lines, taxPct } = await (quotationId
-    ? quotedContent(context, quotationId)
+    ? quotedContent(context, quotationId, input)
     : typedContent(context, input));
   const id = newId();
   const number = await nextDocumentNumber(context, "INV");
@@ -92,13 +102,10 @@ async function reprice(
 ): Promise<void> {
   const { db } = context;
   const { id, lines, taxPct } = { ...invoice, ...changes };
-  const locked = (why: string): Error =>
-    conflict("locked", `${invoice.number} ${why}, so its lines and tax cannot change.`);
-  if (invoice.status === "void") throw locked("is void");
-  if (invoice.quotationId) throw locked("comes from a quotation");
-  if (invoice.payments.length > 0) throw locked("has payments");
+  const why = whyLinesAreFixed(invoice);
+  if (why) throw conflict("locked", `${invoice.number} ${why}, so its lines and tax cannot change.`);
   await checkLineItems(context, lines, invoice.lines);
-  await db.updateTable("invoices").set(unpaidTotals(lines, taxPct)).where("id", "=", id).execute();
+  await updateRow(db, "invoices", { id, ...unpaidTotals(lines, taxPct) });
   await db.deleteFrom("invoiceLines").where("invoiceId", "=", id).execute();
   await insertLines(context, id, lines);
 }
@@ -114,11 +121,11 @@ export async function changeInvoice(
   if (invoice.archived && invoice.balance > 0) {
     throw conflict("balance_due", `${invoice.number} cannot be archived while it has a balance due.`);
   }
-  await context.db
-    .updateTable("invoices")
-    .set({ dueDate: invoice.dueDate, archived: toBit(invoice.archived) })
-    .where("id", "=", id)
-    .execute();
+  await updateRow(context.db, "invoices", {
+    id,
+    dueDate: invoice.dueDate,
+    archived: toBit(invoice.archived),
+  });
   context.changed("invoices");
   return getInvoice(context, id);
 }
@@ -129,11 +136,7 @@ export async function voidInvoice(context: WriteContext, id: string, reason: str
   for (const payment of invoice.payments) {
     if (!payment.reversedAt) await reversePayment(context, payment.id, reason);
   }
-  await context.db
-    .updateTable("invoices")
-    .set({ status: "void", voidedAt: context.now, voidReason: reason })
-    .where("id", "=", id)
-    .execute();
+  await updateRow(context.db, "invoices", { id, status: "void", voidedAt: context.now, voidReason: reason });
   context.changed("invoices");
   if (invoice.quotationId) context.changed("quotations");
   return getInvoice(context, id);

@@ -1,13 +1,17 @@
-import type { Leave, LeaveChanges, LeaveInput, LeaveStatus } from "@bqs/domain/leave";
+import {
+  leaveDates,
+  type Leave,
+  type LeaveChanges,
+  type LeaveInput,
+  type LeaveStatus,
+} from "@bqs/domain/leave";
 import type { WriteContext } from "../../common/context";
 import { newId, toBit } from "../../common/database/columns";
+import { updateRow } from "../../common/database/rows";
 import { conflict } from "../../common/errors";
 import { alertOwners, alertUser } from "../alerts";
 import { setUnderLeave } from "../attendance";
 import { getLeave } from "./queries";
-
-const datesOf = ({ from, to }: { from: string; to: string }): string =>
-  from === to ? from : `${from} to ${to}`;
 
 export async function requestLeave(context: WriteContext, input: LeaveInput): Promise<Leave> {
   const { db, caller } = context;
@@ -22,7 +26,7 @@ export async function requestLeave(context: WriteContext, input: LeaveInput): Pr
   if (overlap) {
     throw conflict(
       "overlap",
-      `These days overlap your ${overlap.status} leave of ${datesOf(overlap)}.`,
+      `These days overlap your ${overlap.status} leave of ${leaveDates(overlap)}.`,
       "from",
     );
   }
@@ -40,7 +44,7 @@ export async function requestLeave(context: WriteContext, input: LeaveInput): Pr
     .execute();
   await alertOwners(
     context,
-    { kind: "leave_requested", refId: id, subject: caller.name, detail: datesOf(input) },
+    { kind: "leave_requested", refId: id, subject: caller.name, detail: leaveDates(input) },
     { except: caller.id },
   );
   context.changed("leave", caller.id);
@@ -58,11 +62,7 @@ export async function changeLeave(
     await moveTo(context, leave, status);
   }
   if (archived !== undefined) {
-    await context.db
-      .updateTable("leaves")
-      .set({ archived: toBit(archived) })
-      .where("id", "=", id)
-      .execute();
+    await updateRow(context.db, "leaves", { id, archived: toBit(archived) });
     context.changed("leave", leave.userId);
   }
   return getLeave(context, id);
@@ -80,7 +80,7 @@ export async function cancelLeave(context: WriteContext, id: string): Promise<Le
 
 async function moveTo(context: WriteContext, leave: Leave, status: LeaveStatus): Promise<void> {
   const { id, userId } = leave;
-  await context.db.updateTable("leaves").set({ status }).where("id", "=", id).execute();
+  await updateRow(context.db, "leaves", { id, status });
   if (status === "approved" || leave.status === "approved") {
     await setUnderLeave(context, leave, status === "approved");
     // The person picker and the by-person view show who is on leave.
@@ -90,7 +90,7 @@ async function moveTo(context: WriteContext, leave: Leave, status: LeaveStatus):
     await alertUser(context, userId, {
       kind: "leave_decided",
       refId: id,
-      subject: datesOf(leave),
+      subject: leaveDates(leave),
       detail: status,
     });
   }

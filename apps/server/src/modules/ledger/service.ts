@@ -10,6 +10,7 @@ import type {
 import type { ReadContext, WriteContext } from "../../common/context";
 import { newId, toBit } from "../../common/database/columns";
 import { fetchPage, matchesSearch } from "../../common/database/paging";
+import { updateRow } from "../../common/database/rows";
 import type { Row } from "../../common/database/types";
 import { conflict, found } from "../../common/errors";
 
@@ -73,18 +74,15 @@ export async function changeEntry(
       "This entry records a payment, so it cannot be changed or archived. Reverse the payment on its invoice.",
     );
   }
-  await context.db
-    .updateTable("ledgerEntries")
-    .set({
-      amount: Money.toSteps(amount),
-      category,
-      date,
-      note,
-      search: fold(category, note),
-      archived: toBit(archived),
-    })
-    .where("id", "=", id)
-    .execute();
+  await updateRow(context.db, "ledgerEntries", {
+    id,
+    amount: Money.toSteps(amount),
+    category,
+    date,
+    note,
+    search: fold(category, note),
+    archived: toBit(archived),
+  });
   context.changed("ledger");
   return getEntry(context, id);
 }
@@ -96,12 +94,12 @@ export async function ledgerTotals(
   toMonth?: string,
 ): Promise<LedgerTotals> {
   const sums = await entriesOf(context, fromMonth, toMonth)
-    .select(({ fn }) => ["kind", fn.sum<number>("amount").as("steps")])
-    .groupBy("kind")
-    .execute();
-  const sumOf = (kind: LedgerEntry["kind"]): number =>
-    Money.fromSteps(sums.find((sum) => sum.kind === kind)?.steps ?? 0);
-  const [income, expense] = [sumOf("income"), sumOf("expense")];
+    .select(({ fn }) => [
+      fn.sum<number | null>("amount").filterWhere("kind", "=", "income").as("income"),
+      fn.sum<number | null>("amount").filterWhere("kind", "=", "expense").as("expense"),
+    ])
+    .executeTakeFirstOrThrow();
+  const [income, expense] = [Money.fromSteps(sums.income ?? 0), Money.fromSteps(sums.expense ?? 0)];
   return { income, expense, net: Money.minus(income, expense) };
 }
 

@@ -3,6 +3,7 @@ import { LIMITS } from "@bqs/domain/common";
 import type { Quotation } from "@bqs/domain/quotations";
 import type { ItemQuantity } from "@bqs/domain/stock";
 import type { ReadContext } from "../../common/context";
+import { precompiled } from "../../common/database/precompiled";
 import { conflict } from "../../common/errors";
 import { getQuotation } from "../quotations";
 
@@ -25,41 +26,14 @@ export function stockLines({ lines }: Quotation): ItemQuantity[] {
   return lines.flatMap(({ itemId, qty }) => (itemId ? [{ itemId, qty }] : []));
 }
 
+const clientOf = precompiled((db, { clientId }: { clientId: string }) =>
+  db.selectFrom("clients").select(["name", "address"]).where("id", "=", clientId),
+);
+
 export async function projectDefaults(
   { db }: ReadContext,
   { clientId, number }: Quotation,
 ): Promise<{ title: string; siteAddress: string }> {
-  const client = await db
-    .selectFrom("clients")
-    .select(["name", "address"])
-    .where("id", "=", clientId)
-    .executeTakeFirstOrThrow();
+  const client = await clientOf.one(db, { clientId });
   return { title: `${client.name} · ${number}`.slice(0, LIMITS.name), siteAddress: client.address };
-}
-
-/** The projects that run on another version of this order, newest first. Versions share one original. */
-export async function replaceableProjects(
-  { db }: ReadContext,
-  order: Quotation,
-): Promise<{ id: string; title: string }[]> {
-  const versions = await db
-    .selectFrom("quotations")
-    .select(["id", "duplicateOf"])
-    .where("clientId", "=", order.clientId)
-    .execute();
-  const sources = new Map(versions.map(({ id, duplicateOf }) => [id, duplicateOf]));
-  const originalOf = (id: string): string => {
-    const source = sources.get(id);
-    return source ? originalOf(source) : id;
-  };
-  const projects = await db
-    .selectFrom("projects")
-    .select(["id", "title", "quotationId"])
-    .where("clientId", "=", order.clientId)
-    .where("quotationId", "!=", order.id)
-    .where("status", "!=", "cancelled")
-    .where("archived", "=", 0)
-    .orderBy("id", "desc")
-    .execute();
-  return projects.filter(({ quotationId }) => originalOf(quotationId) === originalOf(order.id));
 }

@@ -1,36 +1,29 @@
-import { suggestTasks, type Candidate, type Plan } from "@bqs/domain/projects";
+import { fold } from "@bqs/domain/common";
+import { orderChanges, suggestTasks, type Candidate, type Plan } from "@bqs/domain/projects";
+import type { Quotation } from "@bqs/domain/quotations";
+import type { Step } from "@bqs/domain/settings";
+import { sql, type RawBuilder } from "kysely";
 import type { ReadContext } from "../../common/context";
+import { getQuotation } from "../quotations";
 import { readSettings } from "../settings";
 import { previewMaterials } from "../stock";
-import { confirmedOrder, projectDefaults, replaceableProjects, stockLines } from "./orders";
+import { openTaskCount } from "../tasks";
+import { confirmedOrder, projectDefaults, stockLines } from "./orders";
+import { getProject } from "./queries";
+import { otherVersions } from "./versions";
 
-async function candidates({ db, caller, today }: ReadContext): Promise<Candidate[]> {
+async function candidates({ db, caller, today }: ReadContext, steps: readonly Step[]): Promise<Candidate[]> {
+  const hasDone = ({ title }: Step): RawBuilder<unknown> => sql`case when exists (select 1 from tasks
+    where "assigneeId" = users.id and search = ${fold(title)} and status = 'done') then 'y' else 'n' end`;
+  // One letter for each step.
+  const experience = sql<string>`${sql.join([sql`''`, ...steps.map(hasDone)], sql` || `)}`;
   const employees = await db
     .selectFrom("users")
-    .select(({ selectFrom, fn }) => [
-      "id",
-      "name",
-      selectFrom("tasks")
-        .innerJoin("projects", "projects.id", "tasks.projectId")
-        .whereRef("tasks.assigneeId", "=", "users.id")
-        .where("tasks.status", "in", ["todo", "in_progress"])
-        .where("tasks.archived", "=", 0)
-        .where("projects.status", "!=", "cancelled")
-        .select(fn.countAll<number>().as("count"))
-        .$asScalar()
-        .as("openTasks"),
-    ])
+    .select(["id", "name", openTaskCount.as("openTasks"), experience.as("experience")])
     .where("businessId", "=", caller.businessId)
     .where("role", "=", "employee")
     .where("active", "=", 1)
     .orderBy("id")
-    .execute();
-  const finished = await db
-    .selectFrom("tasks")
-    .select(["assigneeId", "title"])
-    .distinct()
-    .where("businessId", "=", caller.businessId)
-    .where("status", "=", "done")
     .execute();
   const leave = await db
     .selectFrom("leaves")
@@ -39,18 +32,32 @@ async function candidates({ db, caller, today }: ReadContext): Promise<Candidate
     .where("status", "=", "approved")
     .where("to", ">=", today)
     .execute();
-  return employees.map((employee) => ({
-    ...employee,
-    hasDone: finished.filter(({ assigneeId }) => assigneeId === employee.id).map(({ title }) => title),
-    leave: leave.filter(({ userId }) => userId === employee.id),
+  return employees.map(({ id, name, openTasks, experience: letters }) => ({
+    id,
+    name,
+    openTasks,
+    hasDone: steps.filter((_step, index) => letters[index] === "y").map(({ title }) => title),
+    leave: leave.filter(({ userId }) => userId === id),
   }));
+}
+
+async function amongVersions(
+  context: ReadContext,
+  order: Quotation,
+): Promise<Pick<Plan, "replaces" | "rival">> {
+  const versions = await otherVersions(context, order);
+  const rival = versions.find(({ isEarlier, projectId }) => !isEarlier || !projectId) ?? null;
+  const planned = versions.find(({ isEarlier, projectId }) => isEarlier && projectId);
+  if (!planned?.projectId) return { replaces: null, rival };
+  const { lines, invoiceId = null } = await getQuotation(context, planned.id);
+  const changes = orderChanges(lines, order.lines).map(({ text }) => text);
+  return { replaces: { ...(await getProject(context, planned.projectId)), invoiceId, changes }, rival };
 }
 
 export async function suggestPlan(context: ReadContext, quotationId: string): Promise<Plan> {
   const order = await confirmedOrder(context, quotationId);
   const { steps, daysOff } = await readSettings(context);
-  const employees = await candidates(context);
-  const [replaces = null] = await replaceableProjects(context, order);
+  const employees = await candidates(context, steps);
   return {
     ...(await projectDefaults(context, order)),
     clientName: order.clientName,
@@ -60,6 +67,6 @@ export async function suggestPlan(context: ReadContext, quotationId: string): Pr
     materials: await previewMaterials(context, stockLines(order)),
     lines: order.lines,
     projectId: order.projectId,
-    replaces,
+    ...(await amongVersions(context, order)),
   };
 }

@@ -9,7 +9,9 @@ import {
 } from "@bqs/domain/projects";
 import { quotation } from "@bqs/domain/quotations";
 import { materialsInput, settleInput } from "@bqs/domain/stock";
+import { taskOrder } from "@bqs/domain/tasks";
 import type { Router } from "../../common/http/router";
+import { reorderTasks } from "../tasks";
 import { suggestPlan } from "./plan";
 import { getProjectDetail, listProjects } from "./queries";
 import {
@@ -76,6 +78,14 @@ export function projectsRoutes(router: Router): void {
     { ...oneProject, summary: "Record what a completed project used", body: settleInput },
     async (context, { id, body }) => {
       await settleProject(context, id, body.moves);
+      return getProjectDetail(context, id);
+    },
+  );
+  router.write(
+    "PUT /projects/:id/task-order",
+    { ...oneProject, summary: "Put a project's tasks in order", body: taskOrder },
+    async (context, { id, body }) => {
+      await reorderTasks(context, id, body.taskIds);
       return getProjectDetail(context, id);
     },
   );

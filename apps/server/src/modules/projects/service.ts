@@ -1,5 +1,6 @@
 import { fold } from "@bqs/domain/common";
 import {
+  orderChanges,
   statusObstacle,
   type NewProject,
   type Project,
@@ -10,25 +11,32 @@ import type { Quotation } from "@bqs/domain/quotations";
 import type { ItemQuantity, PlannedMaterial } from "@bqs/domain/stock";
 import type { WriteContext } from "../../common/context";
 import { newId, toBit } from "../../common/database/columns";
+import { insertRow, updateRow } from "../../common/database/rows";
 import type { Row } from "../../common/database/types";
 import { conflict } from "../../common/errors";
-import { getQuotation, markWithdrawn } from "../quotations";
-import { followChangedOrder, materialsOf, planMaterials, setMaterials, settleMaterials } from "../stock";
-import { addTasks, shiftOpenTasks } from "../tasks";
-import { projectDefaults, replaceableProjects, stockLines, unplannedOrder } from "./orders";
+import { getQuotation, markPlanned, markWithdrawn } from "../quotations";
+import {
+  followChangedOrder,
+  materialsOf,
+  planMaterials,
+  refreshReserved,
+  setMaterials,
+  settleMaterials,
+} from "../stock";
+import { addTasks, announceTasks, markOpenTasks, shiftOpenTasks } from "../tasks";
+import { projectDefaults, stockLines, unplannedOrder } from "./orders";
 import { getProject } from "./queries";
+import { alertToChanges, otherVersions } from "./versions";
 
 /** Task pages show a project's details, and reservations follow its status. */
 async function store(context: WriteContext, id: string, columns: Partial<Row<"projects">>): Promise<void> {
   const { db } = context;
-  await db.updateTable("projects").set(columns).where("id", "=", id).execute();
-  const assignees = await db
-    .selectFrom("tasks")
-    .select("assigneeId")
-    .distinct()
-    .where("projectId", "=", id)
-    .execute();
-  context.changed("tasks", ...assignees.map(({ assigneeId }) => assigneeId));
+  await updateRow(db, "projects", { id, ...columns });
+  if (columns.status) {
+    await refreshReserved(context, id);
+    await markOpenTasks(db, { projectId: id });
+  }
+  await announceTasks(context, id);
   context.changed("projects");
   context.changed("stock-items");
   context.changed("team");
@@ -40,28 +48,25 @@ export async function createProject(context: WriteContext, input: NewProject): P
   const defaults = await projectDefaults(context, order);
   const { title = defaults.title, siteAddress = defaults.siteAddress, instructions = "", tasks = [] } = input;
   const id = newId();
-  await db
-    .insertInto("projects")
-    .values({
-      id,
-      businessId: caller.businessId,
-      quotationId: order.id,
-      clientId: order.clientId,
-      title,
-      siteAddress,
-      instructions,
-      status: "active",
-      progress: 0,
-      settled: 0,
-      archived: 0,
-      createdAt: now,
-      search: fold(title, siteAddress, order.number),
-    })
-    .execute();
+  await insertRow(db, "projects", {
+    id,
+    businessId: caller.businessId,
+    quotationId: order.id,
+    clientId: order.clientId,
+    title,
+    siteAddress,
+    instructions,
+    status: "active",
+    progress: 0,
+    settled: 0,
+    archived: 0,
+    createdAt: now,
+    search: fold(title, siteAddress, order.number),
+  });
   await planMaterials(context, id, stockLines(order));
   await addTasks(context, id, tasks);
+  await markPlanned(context, order.id);
   context.changed("projects");
-  context.changed("quotations");
   return id;
 }
 
@@ -78,7 +83,7 @@ async function replaceOrder(context: WriteContext, project: Project, quotationId
   if (project.status === "cancelled" || project.archived) {
     throw conflict("project_closed", "Reopen the project before changing its order.");
   }
-  if (!(await replaceableProjects(context, order)).some(({ id }) => id === project.id)) {
+  if (!(await otherVersions(context, order)).some(({ id }) => id === project.quotationId)) {
     throw conflict("not_a_duplicate", "Only a duplicate of this project's quotation can replace it.");
   }
   const original = await getQuotation(context, project.quotationId);
@@ -87,7 +92,9 @@ async function replaceOrder(context: WriteContext, project: Project, quotationId
   // Unsettled, so that whatever the new order adds is reserved.
   await store(context, project.id, { quotationId, title, settled: 0 });
   await followChangedOrder(context, project.id, stockLines(original), stockLines(order));
+  await markPlanned(context, quotationId);
   await markWithdrawn(context, original.id);
+  await alertToChanges(context, project.id, orderChanges(original.lines, order.lines));
 }
 
 async function refuseArchiving(context: WriteContext, project: Project): Promise<void> {

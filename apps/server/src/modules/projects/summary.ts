@@ -1,7 +1,8 @@
 import { Money } from "@bqs/domain/common";
 import type { ProjectOverview } from "@bqs/domain/projects";
 import type { ReadContext } from "../../common/context";
-import { shortProjectIds } from "../stock";
+import { precompiled } from "../../common/database/precompiled";
+import { shortProjects } from "../stock";
 import { waitingQuotations } from "./queries";
 
 const SHOWN = 3;
@@ -10,21 +11,20 @@ function firstFew<Item>(items: Item[]): { count: number; items: Item[] } {
   return { count: items.length, items: items.slice(0, SHOWN) };
 }
 
-export async function projectSummary(context: ReadContext): Promise<ProjectOverview> {
-  const { db, caller } = context;
-  const waiting = await waitingQuotations(context)
+const toPlan = precompiled((db, { businessId }: { businessId: string }) =>
+  waitingQuotations(db, businessId)
     .innerJoin("clients", "clients.id", "quotations.clientId")
     .select(["quotations.id", "quotations.number", "quotations.total", "clients.name as clientName"])
-    .orderBy("quotations.confirmedAt")
-    .execute();
-  const unsettled = db
+    .orderBy("quotations.confirmedAt"),
+);
+
+const unsettled = precompiled((db, { businessId }: { businessId: string }) =>
+  db
     .selectFrom("projects")
     .select(["id", "title"])
-    .where("businessId", "=", caller.businessId)
-    .where("settled", "=", 0)
-    .orderBy("id");
-  const toSettle = await unsettled
+    .where("businessId", "=", businessId)
     .where("status", "=", "completed")
+    .where("settled", "=", 0)
     .where(({ exists, selectFrom }) =>
       exists(
         selectFrom("projectMaterials")
@@ -33,11 +33,23 @@ export async function projectSummary(context: ReadContext): Promise<ProjectOverv
           .whereRef("planned", ">", "issued"),
       ),
     )
-    .execute();
-  const shortIds = [...(await shortProjectIds(context))];
+    .orderBy("id"),
+);
+
+const someProject = precompiled((db, { businessId }: { businessId: string }) =>
+  db.selectFrom("projects").select("id").where("businessId", "=", businessId).limit(1),
+);
+
+export async function projectSummary(context: ReadContext): Promise<ProjectOverview> {
+  const { db, caller } = context;
+  const { count, items } = firstFew(await toPlan(db, caller));
   return {
-    toPlan: firstFew(waiting.map((quotation) => ({ ...quotation, total: Money.fromSteps(quotation.total) }))),
-    toSettle: firstFew(toSettle),
-    short: firstFew(shortIds.length > 0 ? await unsettled.where("id", "in", shortIds).execute() : []),
+    toPlan: {
+      count,
+      items: items.map((quotation) => ({ ...quotation, total: Money.fromSteps(quotation.total) })),
+    },
+    toSettle: firstFew(await unsettled(db, caller)),
+    short: firstFew(await shortProjects(context)),
+    any: (await someProject(db, caller)).length > 0,
   };
 }

@@ -1,3 +1,3 @@
 export { checkLineItems, priceLines, storedTotals, toLine, toLineRow } from "./lines";
 export { getQuotation } from "./queries";
-export { markWithdrawn } from "./status";
+export { markPlanned, markWithdrawn } from "./status";

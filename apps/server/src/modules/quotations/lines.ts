@@ -1,12 +1,12 @@
 import { Money, Percent, Price, Quantity } from "@bqs/domain/common";
 import { documentTotals, lineTotal, totalsProblem, type Line, type LineInput } from "@bqs/domain/quotations";
 import type { ReadContext } from "../../common/context";
-import { newId } from "../../common/database/columns";
+import { inBusiness, newId } from "../../common/database/columns";
 import type { Row } from "../../common/database/types";
 import { invalid, notFound } from "../../common/errors";
 
 /** A stored line of a quotation or an invoice, without the column that names its document. */
-export type LineRow = Omit<Row<"quotationLines">, "quotationId">;
+type LineRow = Omit<Row<"quotationLines">, "quotationId">;
 
 /** Fills in what the input left out, and works out each line's total. */
 export function priceLines(lines: readonly LineInput[]): Line[] {
@@ -76,7 +76,7 @@ export async function checkLineItems(
   const items = await db
     .selectFrom("stockItems")
     .select("id")
-    .where("businessId", "=", caller.businessId)
+    .where(inBusiness("stockItems", caller.businessId))
     .where("id", "in", [...wanted])
     .execute();
   if (items.length < wanted.size) throw notFound("A line's stock item");

@@ -1,7 +1,7 @@
 import {
+  newQuotation,
   quotation,
   quotationChanges,
-  quotationInput,
   quotationPage,
   quotationQuery,
 } from "@bqs/domain/quotations";
@@ -22,7 +22,7 @@ export function quotationsRoutes(router: Router): void {
   );
   router.write(
     "POST /quotations",
-    { ...one, summary: "Save a new draft", body: quotationInput, status: 201 },
+    { ...one, summary: "Save a new draft", body: newQuotation, status: 201 },
     (context, { body }) => addQuotation(context, body),
   );
   router.write(

@@ -3,12 +3,14 @@ import { addDays } from "@bqs/domain/common";
 import {
   VALID_FOR_DAYS,
   type Line,
+  type NewQuotation,
   type Quotation,
   type QuotationChanges,
   type QuotationInput,
 } from "@bqs/domain/quotations";
 import type { WriteContext } from "../../common/context";
 import { newId, toBit } from "../../common/database/columns";
+import { insertRow } from "../../common/database/rows";
 import { conflict, Refusal } from "../../common/errors";
 import { getClient } from "../clients";
 import { readSettings } from "../settings";
@@ -16,53 +18,51 @@ import { checkLineItems, priceLines, storedTotals, toLineRow } from "./lines";
 import { getQuotation } from "./queries";
 import { requireStep, updateQuotation } from "./status";
 
-async function replaceLines({ db }: WriteContext, quotationId: string, lines: Line[]): Promise<void> {
-  await db.deleteFrom("quotationLines").where("quotationId", "=", quotationId).execute();
-  if (lines.length === 0) return;
-  const rows = lines.map((line, position) => ({ ...toLineRow(line, position), quotationId }));
-  await db.insertInto("quotationLines").values(rows).execute();
+async function insertLines({ db }: WriteContext, quotationId: string, lines: Line[]): Promise<void> {
+  for (const [position, line] of lines.entries()) {
+    await insertRow(db, "quotationLines", { quotationId, ...toLineRow(line, position) });
+  }
 }
 
-async function insertDraft(
-  context: WriteContext,
-  input: QuotationInput,
-  duplicateOf: string | null,
-): Promise<Quotation> {
+async function replaceLines(context: WriteContext, quotationId: string, lines: Line[]): Promise<void> {
+  await context.db.deleteFrom("quotationLines").where("quotationId", "=", quotationId).execute();
+  await insertLines(context, quotationId, lines);
+}
+
+async function insertDraft(context: WriteContext, input: NewQuotation): Promise<Quotation> {
   const { db, caller, now, today } = context;
   const id = newId();
-  await db
-    .insertInto("quotations")
-    .values({
-      id,
-      businessId: caller.businessId,
-      clientId: input.clientId,
-      status: "draft",
-      ...storedTotals(input.lines, input.taxPct ?? (await readSettings(context)).defaultTaxPct),
-      validUntil: input.validUntil ?? addDays(today, VALID_FOR_DAYS),
-      version: 1,
-      duplicateOf,
-      createdBy: caller.id,
-      createdAt: now,
-      updatedAt: now,
-      archived: 0,
-      search: "",
-    })
-    .execute();
-  await replaceLines(context, id, priceLines(input.lines));
+  await insertRow(db, "quotations", {
+    id,
+    businessId: caller.businessId,
+    clientId: input.clientId,
+    status: "draft",
+    ...storedTotals(input.lines, input.taxPct ?? (await readSettings(context)).defaultTaxPct),
+    validUntil: input.validUntil ?? addDays(today, VALID_FOR_DAYS),
+    version: 1,
+    duplicateOf: input.duplicateOf ?? null,
+    createdBy: caller.id,
+    createdAt: now,
+    updatedAt: now,
+    unplanned: 0,
+    archived: 0,
+    search: "",
+  });
+  await insertLines(context, id, priceLines(input.lines));
   context.changed("quotations");
   context.changed("clients");
   return getQuotation(context, id);
 }
 
-export async function addQuotation(context: WriteContext, input: QuotationInput): Promise<Quotation> {
+export async function addQuotation(context: WriteContext, input: NewQuotation): Promise<Quotation> {
   await getClient(context, input.clientId);
   await checkLineItems(context, input.lines);
-  return insertDraft(context, input, null);
+  return insertDraft(context, input);
 }
 
 export async function duplicateQuotation(context: WriteContext, id: string): Promise<Quotation> {
   const { clientId, lines, taxPct } = await getQuotation(context, id);
-  return insertDraft(context, { clientId, lines, taxPct }, id);
+  return insertDraft(context, { clientId, lines, taxPct, duplicateOf: id });
 }
 
 export async function changeQuotation(

@@ -8,6 +8,7 @@ import {
 } from "@bqs/domain/quotations";
 import type { WriteContext } from "../../common/context";
 import { nextDocumentNumber } from "../../common/database/counters";
+import { updateRow } from "../../common/database/rows";
 import type { Row } from "../../common/database/types";
 import { conflict } from "../../common/errors";
 import { alertOwners } from "../alerts";
@@ -28,11 +29,7 @@ export async function updateQuotation(
   id: string,
   columns: Partial<Row<"quotations">>,
 ): Promise<void> {
-  await db
-    .updateTable("quotations")
-    .set({ ...columns, updatedAt: now })
-    .where("id", "=", id)
-    .execute();
+  await updateRow(db, "quotations", { id, updatedAt: now, ...columns });
   changed("quotations");
 }
 
@@ -59,7 +56,7 @@ export async function confirmQuotation(context: WriteContext, id: string): Promi
   const quotation = await getQuotation(context, id);
   const status = requireStep(quotation, "confirm");
   if (status === quotation.status) return quotation;
-  await updateQuotation(context, id, { status, confirmedAt: context.now });
+  await updateQuotation(context, id, { status, confirmedAt: context.now, unplanned: 1 });
   await setLeadStatus(context, quotation.clientId, "won");
   await alertOwners(
     context,
@@ -82,6 +79,12 @@ export async function rejectQuotation(context: WriteContext, id: string): Promis
   return getQuotation(context, id);
 }
 
+/** Takes it off "To plan", once a project runs on it. */
+export async function markPlanned({ db, changed }: WriteContext, id: string): Promise<void> {
+  await updateRow(db, "quotations", { id, unplanned: 0 });
+  changed("quotations");
+}
+
 /** Withdraws the quotation alone. What becomes of its project is for the caller to settle. */
 export async function markWithdrawn(context: WriteContext, id: string): Promise<Quotation> {
   const quotation = await getQuotation(context, id);
@@ -89,6 +92,6 @@ export async function markWithdrawn(context: WriteContext, id: string): Promise<
     throw conflict("not_confirmed", "Only a confirmed quotation can be withdrawn.");
   }
   if (quotation.withdrawnAt) return quotation;
-  await updateQuotation(context, id, { withdrawnAt: context.now });
+  await updateQuotation(context, id, { withdrawnAt: context.now, unplanned: 0 });
   return getQuotation(context, id);
 }

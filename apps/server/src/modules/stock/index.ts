@@ -1,3 +1,4 @@
+export { everyItem, storeItems, type StoredItem } from "./bulk";
 export { stockSummary } from "./itemQueries";
 export {
   followChangedOrder,
@@ -7,4 +8,4 @@ export {
   setMaterials,
   settleMaterials,
 } from "./materials";
-export { shortProjectIds } from "./reservations";
+export { refreshReserved, shortProjects } from "./reservations";

@@ -12,12 +12,12 @@ import { newId, toBit } from "../../common/database/columns";
 import { conflict } from "../../common/errors";
 import { findItemRow, getItem, type ItemRow } from "./itemQueries";
 import { alertIfTurnedLow } from "./lowStock";
-import { recordCount, storeMove } from "./moves";
+import { openingMove, recordCount, storeMove } from "./moves";
 
 type Description = Omit<StockItemFields, "qty">;
-type DescriptionColumns = Omit<ItemRow, "id" | "businessId" | "qty" | "archived">;
+type DescriptionColumns = Omit<ItemRow, "id" | "businessId" | "qty" | "reserved" | "archived">;
 
-function columnsOf({
+export function columnsOf({
   name,
   category,
   sku,
@@ -54,19 +54,23 @@ async function refuseTakenSku({ db }: WriteContext, { id, businessId, skuKey }: 
   throw conflict("duplicate_sku", `SKU ${holder.sku} already belongs to ${name}.`, "sku");
 }
 
-export async function createItem(context: WriteContext, input: NewStockItem): Promise<StockItemDetail> {
-  const row: ItemRow = {
+/** With nothing on hand yet: the opening quantity is a movement. */
+export function newItemRow(context: WriteContext, input: NewStockItem): ItemRow {
+  return {
     id: newId(),
     businessId: context.caller.businessId,
     qty: 0,
+    reserved: 0,
     archived: 0,
     ...columnsOf({ sku: "", unit: DEFAULT_UNIT, reorderLevel: 0, cost: 0, price: 0, ...input }),
   };
+}
+
+export async function createItem(context: WriteContext, input: NewStockItem): Promise<StockItemDetail> {
+  const row = newItemRow(context, input);
   await refuseTakenSku(context, row);
   await context.db.insertInto("stockItems").values(row).execute();
-  if (input.qty) {
-    await storeMove(context, row, { type: "in", qty: input.qty, reason: "Opening quantity", opening: true });
-  }
+  if (input.qty) await storeMove(context, row, openingMove(input.qty));
   context.changed("stock-items");
   return getItem(context, row.id);
 }

@@ -8,41 +8,35 @@ import {
   type PlannedMaterial,
 } from "@bqs/domain/stock";
 import type { ReadContext, WriteContext } from "../../common/context";
+import { precompiled } from "../../common/database/precompiled";
 import { notFound } from "../../common/errors";
-import { announceMaterials } from "./issuing";
+import { materialsChanged } from "./issuing";
 import { itemsAmong } from "./itemQueries";
 import { recordBatch } from "./moves";
-import { reservationsOn } from "./reservations";
+import { LEVELS, reservationsOn } from "./reservations";
 
 type Lines = readonly { itemId?: string | null; qty: number }[];
 
-export async function materialsOf(context: ReadContext, projectId: string): Promise<Material[]> {
-  const rows = await context.db
+const materialRows = precompiled((db, { projectId }: { projectId: string }) =>
+  db
     .selectFrom("projectMaterials")
     .innerJoin("stockItems", "stockItems.id", "projectMaterials.itemId")
-    .select(["itemId", "name", "unit", "planned", "issued"])
+    .select(["itemId", "name", "unit", "planned", "issued", LEVELS.short.as("itemIsShort")])
     .where("projectId", "=", projectId)
     .where((row) => row.or([row("planned", ">", 0), row("issued", ">", 0)]))
-    .orderBy("sortName")
-    .execute();
-  const reservations = await reservationsOn(
-    context,
-    rows.map(({ itemId }) => itemId),
-  );
-  const shortOf = new Map(
-    reservations.filter((held) => held.projectId === projectId).map(({ itemId, short }) => [itemId, short]),
-  );
-  return rows.map((row) => {
-    const planned = Quantity.fromSteps(row.planned);
-    const issued = Quantity.fromSteps(row.issued);
-    return {
-      ...row,
-      planned,
-      issued,
-      remaining: lacking(planned, issued),
-      short: shortOf.get(row.itemId) ?? 0,
-    };
-  });
+    .orderBy("sortName"),
+);
+
+export async function materialsOf(context: ReadContext, projectId: string): Promise<Material[]> {
+  const materials: Material[] = [];
+  for (const { itemId, name, unit, itemIsShort, ...steps } of await materialRows(context.db, { projectId })) {
+    const planned = Quantity.fromSteps(steps.planned);
+    const issued = Quantity.fromSteps(steps.issued);
+    const reservations = itemIsShort ? await reservationsOn(context, itemId) : [];
+    const short = reservations.find((held) => held.projectId === projectId)?.short ?? 0;
+    materials.push({ itemId, name, unit, planned, issued, remaining: lacking(planned, issued), short });
+  }
+  return materials;
 }
 
 /** For a plan not yet made, which gets only what no project has reserved. */
@@ -101,8 +95,20 @@ export async function settleMaterials(
     .set((row) => ({ planned: row.ref("issued") }))
     .where("projectId", "=", projectId)
     .execute();
-  await announceMaterials(context, projectId);
+  await materialsChanged(context, projectId);
 }
+
+const clearPlan = precompiled((db, { projectId }: { projectId: string }) =>
+  db.updateTable("projectMaterials").set({ planned: 0 }).where("projectId", "=", projectId),
+);
+
+const storePlanned = precompiled(
+  (db, { projectId, itemId, planned }: PlannedMaterial & { projectId: string }) =>
+    db
+      .insertInto("projectMaterials")
+      .values({ projectId, itemId, planned, issued: 0, remaining: 0 })
+      .onConflict((clash) => clash.columns(["projectId", "itemId"]).doUpdateSet({ planned })),
+);
 
 /** Replaces the whole plan. What has been issued stays. */
 async function storePlan(
@@ -110,25 +116,9 @@ async function storePlan(
   projectId: string,
   materials: readonly PlannedMaterial[],
 ): Promise<void> {
-  const { db } = context;
-  await db.updateTable("projectMaterials").set({ planned: 0 }).where("projectId", "=", projectId).execute();
-  if (materials.length > 0) {
-    await db
-      .insertInto("projectMaterials")
-      .values(
-        materials.map(({ itemId, planned }) => ({
-          projectId,
-          itemId,
-          planned: Quantity.toSteps(planned),
-          issued: 0,
-        })),
-      )
-      .onConflict((clash) =>
-        clash
-          .columns(["projectId", "itemId"])
-          .doUpdateSet((row) => ({ planned: row.ref("excluded.planned") })),
-      )
-      .execute();
+  await clearPlan(context.db, { projectId });
+  for (const { itemId, planned } of materials) {
+    await storePlanned(context.db, { projectId, itemId, planned: Quantity.toSteps(planned) });
   }
-  await announceMaterials(context, projectId);
+  await materialsChanged(context, projectId);
 }

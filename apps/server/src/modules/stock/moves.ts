@@ -7,8 +7,12 @@ import {
   type NewStockMove,
   type StockMove,
 } from "@bqs/domain/stock";
+import { sql } from "kysely";
 import type { WriteContext } from "../../common/context";
 import { newId, toBit } from "../../common/database/columns";
+import { precompiled } from "../../common/database/precompiled";
+import { insertRow, updateRow } from "../../common/database/rows";
+import type { Row } from "../../common/database/types";
 import { conflict } from "../../common/errors";
 import { issueToProject, standingOf } from "./issuing";
 import { findItemRow, type ItemRow } from "./itemQueries";
@@ -17,42 +21,50 @@ import { getMove } from "./moveQueries";
 
 type Movement = Omit<NewStockMove, "itemId"> & { opening?: boolean };
 
-/** The only code that changes on hand, so on hand is always the sum of the movements. Gives the movement's id. */
-export async function storeMove(
-  context: WriteContext,
+export const openingMove = (qty: number): Movement => ({
+  type: "in",
+  qty,
+  reason: "Opening quantity",
+  opening: true,
+});
+
+/** On hand is only ever set to a stored movement's `qtyAfter`, so it is always the sum of the movements. */
+export function moveRow(
+  { caller, now }: WriteContext,
   item: ItemRow,
   { type, qty, reason = "", projectId = null, at, opening = false }: Movement,
-): Promise<string> {
-  const { db, caller, now } = context;
-  const onHand = Quantity.fromSteps(item.qty);
-  const qtyAfter = Quantity.toSteps(quantityAfter(onHand, type, qty));
-  const difference = qtyAfter - item.qty;
+): Row<"stockMoves"> {
+  const qtyAfter = Quantity.toSteps(quantityAfter(Quantity.fromSteps(item.qty), type, qty));
+  return {
+    id: newId(),
+    businessId: caller.businessId,
+    itemId: item.id,
+    type,
+    qty: Quantity.toSteps(qty),
+    difference: qtyAfter - item.qty,
+    qtyAfter,
+    reason,
+    projectId,
+    userId: caller.id,
+    opening: toBit(opening),
+    at: actionTime(at, now),
+    receivedAt: now,
+  };
+}
+
+/** Gives the movement's id. */
+export async function storeMove(context: WriteContext, item: ItemRow, movement: Movement): Promise<string> {
+  const { db } = context;
+  const row = moveRow(context, item, movement);
+  const { id, projectId, difference, qtyAfter } = row;
   if (projectId) await issueToProject(context, projectId, item.id, -difference);
-  if (qtyAfter < 0) throw conflict("not_enough_stock", onlyAvailable(onHand), "qty");
+  if (qtyAfter < 0) throw conflict("not_enough_stock", onlyAvailable(Quantity.fromSteps(item.qty)), "qty");
   if (qtyAfter > Quantity.toSteps(LIMITS.quantity)) {
     const most = LIMITS.quantity.toLocaleString("en-US");
     throw conflict("too_much_stock", `${item.name} can have at most ${most} on hand.`, "qty");
   }
-  const id = newId();
-  await db
-    .insertInto("stockMoves")
-    .values({
-      id,
-      businessId: caller.businessId,
-      itemId: item.id,
-      type,
-      qty: Quantity.toSteps(qty),
-      difference,
-      qtyAfter,
-      reason,
-      projectId,
-      userId: caller.id,
-      opening: toBit(opening),
-      at: actionTime(at, now),
-      receivedAt: now,
-    })
-    .execute();
-  await db.updateTable("stockItems").set({ qty: qtyAfter }).where("id", "=", item.id).execute();
+  await insertRow(db, "stockMoves", row);
+  await updateRow(db, "stockItems", { id: item.id, qty: qtyAfter });
   context.changed("stock-items");
   context.changed("stock-moves");
   context.changed("projects");
@@ -69,6 +81,7 @@ export async function recordCount(
   if (seenQty !== undefined && seenQty !== onHand) {
     throw conflict("recount", `On hand changed from ${seenQty} to ${onHand}. Please count again.`, "qty");
   }
+  if (count.at) await refuseIfCountedSince(context, item, count.at);
   let taken = 0;
   if (projectId) {
     const { planned, issued } = await standingOf(context, projectId, item.id);
@@ -87,15 +100,18 @@ export async function recordCount(
   return storeMove(context, { ...item, qty: item.qty - taken }, { ...count, type: "adjust" });
 }
 
-async function refuseIfCountedSince({ db, now }: WriteContext, item: ItemRow, at?: string): Promise<void> {
-  const laterCount = await db
+const countSince = precompiled((db, { itemId, at }: { itemId: string; at: string }) =>
+  db
     .selectFrom("stockMoves")
     .select("id")
-    .where("itemId", "=", item.id)
-    .where("type", "=", "adjust")
-    .where("at", ">", actionTime(at, now))
-    .limit(1)
-    .executeTakeFirst();
+    .where("itemId", "=", itemId)
+    .where("type", "=", sql.lit("adjust"))
+    .where("at", ">", at)
+    .limit(1),
+);
+
+async function refuseIfCountedSince({ db, now }: WriteContext, item: ItemRow, at?: string): Promise<void> {
+  const [laterCount] = await countSince(db, { itemId: item.id, at: actionTime(at, now) });
   if (laterCount) {
     throw conflict(
       "counted_since",
@@ -119,7 +135,7 @@ export async function recordMove(
 export async function recordBatch(
   context: WriteContext,
   quantities: readonly ItemQuantity[],
-  shared: { type: "in" | "out"; reason: string; projectId?: string },
+  shared: { type: "in" | "out"; reason: string; projectId?: string; at?: string },
 ): Promise<void> {
   const shortages: string[] = [];
   for (const [itemId, qty] of sumByItem(quantities)) {
@@ -128,6 +144,7 @@ export async function recordBatch(
     if (quantityAfter(onHand, shared.type, qty) < 0) {
       shortages.push(`${item.name}: ${onlyAvailable(onHand)}`);
     } else if (qty > 0) {
+      if (shared.at) await refuseIfCountedSince(context, item, shared.at);
       await storeMove(context, item, { ...shared, qty });
       await alertIfTurnedLow(context, item);
     }

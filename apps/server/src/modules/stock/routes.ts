@@ -97,7 +97,7 @@ function moveRoutes(router: Router): void {
     "POST /stock-moves/delivery",
     { who: "owner", summary: "Record the ins of a delivery, all or none", body: deliveryInput },
     (context, { body }) =>
-      recordBatch(context, body.moves, { type: "in", reason: body.reason || "Delivery" }),
+      recordBatch(context, body.moves, { type: "in", reason: body.reason || "Delivery", at: body.at }),
   );
   router.write(
     "PATCH /stock-moves/:id",

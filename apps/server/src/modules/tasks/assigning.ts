@@ -2,26 +2,25 @@ import { addDays, fold, LIMITS } from "@bqs/domain/common";
 import type { NewTask, PlannedTask, Reassignment, Task, TaskChanges } from "@bqs/domain/tasks";
 import type { WriteContext } from "../../common/context";
 import { ifGiven, newId, toBit } from "../../common/database/columns";
+import { precompiled } from "../../common/database/precompiled";
+import { insertRow, updateRow } from "../../common/database/rows";
 import { conflict, found, notFound } from "../../common/errors";
 import { alertUser } from "../alerts";
 import { openingsOf, requireLines } from "./openings";
 import { projectRow, rollUp } from "./projectRollUp";
-import { fetchTasks, getTask, tasksOfBusiness, tasksOfProject } from "./queries";
+import { fetchTasks, getTask, someTasks, tasksOfProject } from "./queries";
 
 const storeLineIds = (lineIds: string[] | null | undefined): string | null =>
   lineIds?.length ? JSON.stringify([...new Set(lineIds)]) : null;
 
+const member = precompiled((db, { businessId, id }: { businessId: string; id: string }) =>
+  db.selectFrom("users").select(["name", "active"]).where("id", "=", id).where("businessId", "=", businessId),
+);
+
 async function requireAssignees({ db, caller }: WriteContext, ids: readonly string[]): Promise<void> {
-  const people = await db
-    .selectFrom("users")
-    .select(["id", "name", "active"])
-    .where("businessId", "=", caller.businessId)
-    .execute();
   for (const id of new Set(ids)) {
-    const { name, active } = found(
-      people.find((person) => person.id === id),
-      "That person",
-    );
+    const [person] = await member(db, { businessId: caller.businessId, id });
+    const { name, active } = found(person, "That person");
     if (!active) throw conflict("inactive", `${name} is deactivated. Choose someone else.`, "assigneeId");
   }
 }
@@ -61,10 +60,8 @@ export async function addTasks(
     context,
     tasks.map((task) => task.assigneeId),
   );
-  requireLines(
-    await openingsOf(context, projectId),
-    tasks.flatMap((task) => task.lineIds ?? []),
-  );
+  const covered = tasks.flatMap((task) => task.lineIds ?? []);
+  if (covered.length > 0) requireLines(await openingsOf(context, projectId), covered);
 
   const nextPosition = (existing.at(-1)?.position ?? -1) + 1;
   const rows = tasks.map(({ title, assigneeId, dueDate, position, lineIds }, index) => ({
@@ -80,12 +77,15 @@ export async function addTasks(
     lineIds: storeLineIds(lineIds),
     blocked: toBit(false),
     blockedNote: "",
+    open: toBit(true),
     archived: toBit(false),
     createdAt: context.now,
     search: fold(title),
   }));
-  await context.db.insertInto("tasks").values(rows).execute();
-  for (const row of rows) await tellAssignee(context, row, project.title);
+  for (const row of rows) {
+    await insertRow(context.db, "tasks", row);
+    await tellAssignee(context, row, project.title);
+  }
   await rollUp(context, projectId, { workChanged: true });
   return rows.map((row) => row.id);
 }
@@ -147,7 +147,7 @@ export async function reassignTasks(
   { taskIds, assigneeId }: Reassignment,
 ): Promise<Task[]> {
   if (taskIds.length === 0) return [];
-  const chosen = tasksOfBusiness(context).where("tasks.id", "in", taskIds);
+  const chosen = someTasks(context.db, context.caller.businessId).where("tasks.id", "in", taskIds);
   const tasks = await fetchTasks(context, chosen);
   if (tasks.length < new Set(taskIds).size) throw notFound("That task");
   await handOver(context, tasks, assigneeId);
@@ -160,10 +160,6 @@ export async function reassignTasks(
 export async function shiftOpenTasks(context: WriteContext, projectId: string, days: number): Promise<void> {
   const open = (await tasksOfProject(context, projectId)).filter((task) => task.status !== "done");
   for (const { id, dueDate } of open)
-    await context.db
-      .updateTable("tasks")
-      .set({ dueDate: addDays(dueDate, days) })
-      .where("id", "=", id)
-      .execute();
+    await updateRow(context.db, "tasks", { id, dueDate: addDays(dueDate, days) });
   await rollUp(context, projectId, { workChanged: false });
 }

@@ -1,4 +1,6 @@
 export { addTasks, shiftOpenTasks } from "./assigning";
-export { measuredSizes, openingsOf } from "./openings";
-export { taskSummary, todaysTasks } from "./overview";
-export { listTasks, tasksOfProject } from "./queries";
+export { openingsOf } from "./openings";
+export { reorderTasks } from "./ordering";
+export { openTaskCount, openWork, taskSummary, todaysTasks } from "./overview";
+export { announceTasks, markOpenTasks } from "./projectRollUp";
+export { tasksOfProject } from "./queries";

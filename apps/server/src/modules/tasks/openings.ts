@@ -1,34 +1,62 @@
+import { isDeepStrictEqual } from "node:util";
 import { Quantity } from "@bqs/domain/common";
-import { coversLine, differsFromQuote, type MeasuredSize, type Opening, type Task } from "@bqs/domain/tasks";
+import {
+  coversLine,
+  differsFromQuote,
+  sizeText,
+  type MeasuredSize,
+  type Opening,
+  type Task,
+} from "@bqs/domain/tasks";
 import type { ReadContext, WriteContext } from "../../common/context";
+import { precompiled } from "../../common/database/precompiled";
 import { notFound } from "../../common/errors";
 import { alertOwners } from "../alerts";
 
-export function measuredSizes({ db }: ReadContext, projectId: string): Promise<MeasuredSize[]> {
-  return db
-    .selectFrom("measuredSizes")
-    .select(["lineId", "widthMm", "heightMm"])
-    .where("projectId", "=", projectId)
-    .execute();
-}
+/** Every version of an order has the same line ids, and is withdrawn when the next one replaces it. */
+const sizesOf = precompiled((db, { projectId }: { projectId: string }) =>
+  db
+    .selectFrom("measuredSizes as size")
+    .select(["lineId", "size.widthMm", "size.heightMm"])
+    .select(({ exists, selectFrom }) =>
+      exists(
+        selectFrom("projects")
+          .innerJoin("quotationLines as line", "line.quotationId", "projects.quotationId")
+          .innerJoin("quotations as earlier", "earlier.clientId", "projects.clientId")
+          .innerJoin("quotationLines as old", "old.quotationId", "earlier.id")
+          .select("old.id")
+          .where("projects.id", "=", projectId)
+          .whereRef("earlier.withdrawnAt", ">", "size.at")
+          .whereRef("line.id", "=", "size.lineId")
+          .whereRef("old.id", "=", "size.lineId")
+          .where(({ eb, ref }) =>
+            eb("old.widthMm", "!=", ref("line.widthMm")).or("old.heightMm", "!=", ref("line.heightMm")),
+          ),
+      ).as("resizedSince"),
+    )
+    .where("projectId", "=", projectId),
+);
 
-/** The project's quotation lines with their measured sizes. Prices are never read. */
-export async function openingsOf(context: ReadContext, projectId: string): Promise<Opening[]> {
-  const lines = await context.db
+const linesOf = precompiled((db, { projectId }: { projectId: string }) =>
+  db
     .selectFrom("projects")
     .innerJoin("quotationLines as line", "line.quotationId", "projects.quotationId")
     .select(["line.id", "line.description", "line.qty", "line.widthMm", "line.heightMm"])
     .where("projects.id", "=", projectId)
-    .orderBy("line.position")
-    .execute();
-  const sizes = new Map(
-    (await measuredSizes(context, projectId)).map(({ lineId, ...size }) => [lineId, size]),
-  );
-  return lines.map((line) => ({
-    ...line,
-    qty: Quantity.fromSteps(line.qty),
-    measured: sizes.get(line.id) ?? null,
-  }));
+    .orderBy("line.position"),
+);
+
+/** The project's quotation lines with their measured sizes. Prices are never read. */
+export async function openingsOf({ db }: ReadContext, projectId: string): Promise<Opening[]> {
+  const lines = await linesOf(db, { projectId });
+  const sizes = new Map((await sizesOf(db, { projectId })).map((size) => [size.lineId, size]));
+  return lines.map((line) => {
+    const size = sizes.get(line.id);
+    const measured = size ? { widthMm: size.widthMm, heightMm: size.heightMm } : null;
+    const opening = { ...line, qty: Quantity.fromSteps(line.qty), measured };
+    const isOutdated = measured && size?.resizedSince && differsFromQuote(opening);
+    return isOutdated ? { ...opening, measured: { ...measured, outdated: true } } : opening;
+  });
 }
 
 export async function openingsOfTask(context: ReadContext, task: Task): Promise<Opening[]> {
@@ -69,15 +97,16 @@ export async function recordSizes(
     )
     .execute();
 
-  const sizeText = (line?: Opening): string => `${line?.measured?.widthMm} × ${line?.measured?.heightMm} mm`;
   const news = (await openingsOfTask(context, task)).filter(
-    (line, index) => differsFromQuote(line) && sizeText(line) !== sizeText(before[index]),
+    (line, index) => differsFromQuote(line) && !isDeepStrictEqual(line.measured, before[index]?.measured),
   );
   if (news.length === 0) return;
-  const detail = news.map((line) => `${line.description}: ${sizeText(line)}`).join(", ");
+  const detail = news
+    .map((line) => `${line.description}: ${sizeText(line.measured ?? line)} mm, quoted ${sizeText(line)}`)
+    .join("; ");
   await alertOwners(
     context,
-    { kind: "size_differs", refId: projectId, subject: projectTitle, detail: detail.slice(0, 500) },
+    { kind: "size_differs", refId: projectId, subject: projectTitle, detail },
     { except: context.caller.id },
   );
 }

@@ -1,78 +1,74 @@
 import type { Day } from "@bqs/domain/common";
-import type { PersonWorkload, Task, TaskSummary, Workload } from "@bqs/domain/tasks";
+import type { Task, TaskSummary } from "@bqs/domain/tasks";
+import { sql, type SelectQueryBuilder } from "kysely";
 import type { ReadContext } from "../../common/context";
-import { lastUpdateBy } from "./history";
-import { fetchTasks, openTasks, type TaskSelection } from "./queries";
+import { precompiled } from "../../common/database/precompiled";
+import type { Tables } from "../../common/database/tables";
+import type { Db } from "../../common/database/types";
+import { isBlocked, taskRows, toTasks, type TaskSelection } from "./queries";
 
 const FIRST_FEW = 3;
 
-async function count(selection: TaskSelection): Promise<number> {
-  const { total } = await selection
-    .clearSelect()
-    .clearOrderBy()
-    .select(({ fn }) => fn.countAll<number>().as("total"))
-    .executeTakeFirstOrThrow();
-  return total;
+interface BusinessDay {
+  businessId: string;
+  today: Day;
 }
 
+/** The work that is still to be done, the soonest due first. */
+export const openTaskRows = (db: Db): TaskSelection =>
+  taskRows(db).where("open", "=", 1).orderBy("tasks.dueDate").orderBy("tasks.id");
+
+type Tasks = SelectQueryBuilder<Tables, "tasks", object>;
+
+/** The business's open tasks and those that need attention, for counting and for other queries to build on. */
+export function openWork(
+  db: Db,
+  { businessId, today }: BusinessDay,
+): Record<"open" | "overdue" | "blocked", Tasks> {
+  const open = db.selectFrom("tasks").where("tasks.businessId", "=", businessId).where("open", "=", 1);
+  return { open, overdue: open.where("dueDate", "<", today), blocked: open.where(isBlocked) };
+}
+
+const openCounts = precompiled((db, day: BusinessDay) => {
+  const { open, overdue, blocked } = openWork(db, day);
+  const countOf = (tasks: Tasks) => tasks.select(db.fn.countAll<number>().as("count")).$asScalar();
+  return db.selectNoFrom([
+    countOf(open).as("open"),
+    countOf(overdue).as("overdue"),
+    countOf(blocked).as("blocked"),
+  ]);
+});
+
+const firstFew = (db: Db, businessId: string): TaskSelection =>
+  openTaskRows(db).where("tasks.businessId", "=", businessId).limit(FIRST_FEW);
+const firstOverdue = precompiled((db, { businessId, today }: BusinessDay) =>
+  firstFew(db, businessId).where("dueDate", "<", today),
+);
+const firstBlocked = precompiled((db, { businessId }: BusinessDay) =>
+  firstFew(db, businessId).where(isBlocked),
+);
+
 export async function taskSummary(context: ReadContext): Promise<TaskSummary> {
-  const open = openTasks(context);
-  const overdue = open.where("tasks.dueDate", "<", context.today);
-  const blocked = open.where("tasks.blocked", "=", 1);
+  const { db, caller, today } = context;
+  const day = { businessId: caller.businessId, today };
   return {
-    open: await count(open),
-    overdue: await count(overdue),
-    blocked: await count(blocked),
-    overdueTasks: await fetchTasks(context, overdue.limit(FIRST_FEW)),
-    blockedTasks: await fetchTasks(context, blocked.limit(FIRST_FEW)),
+    ...(await openCounts.one(db, day)),
+    overdueTasks: await toTasks(context, await firstOverdue(db, day)),
+    blockedTasks: await toTasks(context, await firstBlocked(db, day)),
   };
 }
 
+const dueOrStarted = precompiled((db, { userId, today }: { userId: string; today: Day }) =>
+  openTaskRows(db)
+    .where("assigneeId", "=", userId)
+    .where((task) => task("dueDate", "<=", today).or("tasks.status", "=", "in_progress")),
+);
+
 /** The caller's own tasks that are overdue, due today or in progress. */
-export function todaysTasks(context: ReadContext): Promise<Task[]> {
-  return fetchTasks(
-    context,
-    openTasks(context)
-      .where("tasks.assigneeId", "=", context.caller.id)
-      .where((task) =>
-        task.or([task("tasks.dueDate", "<=", context.today), task("tasks.status", "=", "in_progress")]),
-      ),
-  );
+export async function todaysTasks(context: ReadContext): Promise<Task[]> {
+  const { db, caller, today } = context;
+  return toTasks(context, await dueOrStarted(db, { userId: caller.id, today }));
 }
 
-export async function workloadOn(context: ReadContext, day: Day): Promise<Workload> {
-  const { db, caller } = context;
-  const people = await db
-    .selectFrom("users")
-    .select(["id", "name", "role"])
-    .where("businessId", "=", caller.businessId)
-    .where("active", "=", 1)
-    .orderBy("role")
-    .orderBy("name")
-    .execute();
-  const away = await db
-    .selectFrom("leaves")
-    .select("userId")
-    .where("businessId", "=", caller.businessId)
-    .where("status", "=", "approved")
-    .where("from", "<=", day)
-    .where("to", ">=", day)
-    .execute();
-  const open = await fetchTasks(context, openTasks(context));
-
-  const items: PersonWorkload[] = [];
-  for (const person of people) {
-    const tasks = open.filter((task) => task.assigneeId === person.id);
-    items.push({
-      ...person,
-      open: tasks.length,
-      overdue: tasks.filter((task) => task.overdue).length,
-      blocked: tasks.filter((task) => task.blocked).length,
-      tasks,
-      dueThatDay: tasks.filter((task) => task.dueDate === day),
-      onLeave: away.some((leave) => leave.userId === person.id),
-      lastUpdate: await lastUpdateBy(context, person.id),
-    });
-  }
-  return { day, items };
-}
+/** For a query on `users`. */
+export const openTaskCount = sql<number>`(select count(*) from tasks where "assigneeId" = users.id and open = 1)`;

@@ -1,128 +1,175 @@
-import type { Page } from "@bqs/domain/common";
+import type { Day, Page } from "@bqs/domain/common";
 import { waitsOn, type Task, type TaskQuery } from "@bqs/domain/tasks";
-import { sql, type SqlBool } from "kysely";
+import { sql, type InferResult, type SqlBool } from "kysely";
 import type { ReadContext } from "../../common/context";
-import { toBit } from "../../common/database/columns";
+import { inBusiness, toBit } from "../../common/database/columns";
 import { fetchPage, matchesSearch } from "../../common/database/paging";
-import type { Row } from "../../common/database/types";
+import { precompiled } from "../../common/database/precompiled";
+import type { Db } from "../../common/database/types";
 import { found } from "../../common/errors";
 
-export const OPEN_STATUSES = ["todo", "in_progress"] as const;
+/** Written as the index of blocked tasks has it. */
+export const isBlocked = sql<SqlBool>`tasks.blocked = 1`;
 
-export type TaskRow = Row<"tasks"> & {
-  projectTitle: string;
-  projectStatus: Row<"projects">["status"];
-  clientName: string;
-  assigneeName: string;
-};
+const isCancelled = sql<SqlBool>`(projects.status = 'cancelled')`;
+const followsOpenTask = sql<SqlBool>`exists (select 1 from tasks as earlier
+  where earlier."projectId" = tasks."projectId" and earlier.open = 1 and earlier.position < tasks.position)`;
 
-export function tasksOfBusiness({ db, caller }: ReadContext) {
+export function taskRows(db: Db) {
   return db
     .selectFrom("tasks")
     .innerJoin("projects", "projects.id", "tasks.projectId")
     .innerJoin("clients", "clients.id", "projects.clientId")
     .innerJoin("users", "users.id", "tasks.assigneeId")
-    .where("tasks.businessId", "=", caller.businessId)
-    .selectAll("tasks")
     .select([
+      "tasks.id",
+      "projectId",
+      "assigneeId",
+      "tasks.title",
+      "dueDate",
+      "tasks.status",
+      "tasks.progress",
+      "position",
+      "lineIds",
+      "blocked",
+      "blockedNote",
+      "open",
+      "tasks.archived",
+      "tasks.createdAt",
       "projects.title as projectTitle",
-      "projects.status as projectStatus",
+      isCancelled.as("cancelled"),
       "clients.name as clientName",
       "users.name as assigneeName",
+      followsOpenTask.as("followsOpenTask"),
     ]);
 }
 
-export type TaskSelection = ReturnType<typeof tasksOfBusiness>;
+export type TaskSelection = ReturnType<typeof taskRows>;
+export type TaskRow = InferResult<TaskSelection>[number];
 
-export function visibleTasks(context: ReadContext): TaskSelection {
-  const { role, id } = context.caller;
-  const tasks = tasksOfBusiness(context);
-  return role === "owner" ? tasks : tasks.where("tasks.assigneeId", "=", id);
-}
-
-/** The work that is still to be done, the soonest due first. */
-export function openTasks(context: ReadContext): TaskSelection {
-  return visibleTasks(context)
-    .where("tasks.status", "in", OPEN_STATUSES)
-    .where("tasks.archived", "=", 0)
-    .where("projects.status", "!=", "cancelled")
-    .orderBy("tasks.dueDate")
-    .orderBy("tasks.id");
-}
+/** For a query that ids, a project or some people narrow down. */
+export const someTasks = (db: Db, businessId: string): TaskSelection =>
+  taskRows(db).where(inBusiness("tasks", businessId));
 
 const readLineIds = (stored: string | null): string[] | null => (stored ? JSON.parse(stored) : null);
 
+/** Each field is named because spreading a row takes longer than reading it from the database. */
+function toTask(row: TaskRow, today: Day): Task {
+  return {
+    id: row.id,
+    projectId: row.projectId,
+    projectTitle: row.projectTitle,
+    clientName: row.clientName,
+    assigneeId: row.assigneeId,
+    assigneeName: row.assigneeName,
+    title: row.title,
+    dueDate: row.dueDate,
+    status: row.status,
+    progress: row.progress,
+    position: row.position,
+    lineIds: readLineIds(row.lineIds),
+    blocked: row.blocked === 1,
+    blockedNote: row.blockedNote,
+    waiting: Boolean(row.open && row.followsOpenTask),
+    overdue: row.open === 1 && row.dueDate < today,
+    cancelled: Boolean(row.cancelled),
+    archived: row.archived === 1,
+    createdAt: row.createdAt,
+  };
+}
+
 export async function toTasks({ db, today }: ReadContext, rows: readonly TaskRow[]): Promise<Task[]> {
-  if (rows.length === 0) return [];
-  const openSteps = await db
+  const tasks = rows.map((row) => toTask(row, today));
+  // A task that covers only some lines waits only for an earlier one that shares a line with it.
+  const partial = tasks.filter(({ waiting, lineIds }) => waiting && lineIds);
+  if (partial.length === 0) return tasks;
+  const stored = await db
     .selectFrom("tasks")
     .select(["projectId", "position", "lineIds"])
-    .where("projectId", "in", [...new Set(rows.map((row) => row.projectId))])
-    .where("status", "!=", "done")
-    .where("archived", "=", 0)
+    .where("projectId", "in", [...new Set(partial.map(({ projectId }) => projectId))])
+    .where("open", "=", 1)
     .execute();
-  const stepsByProject = new Map<string, Pick<Task, "position" | "lineIds">[]>();
-  for (const { projectId, position, lineIds } of openSteps) {
-    const steps = stepsByProject.get(projectId) ?? [];
-    steps.push({ position, lineIds: readLineIds(lineIds) });
-    stepsByProject.set(projectId, steps);
+  const steps = stored.map((step) => ({ ...step, lineIds: readLineIds(step.lineIds) }));
+  for (const task of partial) {
+    task.waiting = waitsOn(
+      task,
+      steps.filter(({ projectId }) => projectId === task.projectId),
+    );
   }
-  return rows.map((row) => {
-    const lineIds = readLineIds(row.lineIds);
-    const cancelled = row.projectStatus === "cancelled";
-    const open = row.status !== "done" && !row.archived && !cancelled;
-    return {
-      ...row,
-      lineIds,
-      cancelled,
-      archived: row.archived === 1,
-      blocked: row.blocked === 1,
-      overdue: open && row.dueDate < today,
-      waiting: open && waitsOn({ position: row.position, lineIds }, stepsByProject.get(row.projectId) ?? []),
-    };
-  });
+  return tasks;
 }
 
 export async function fetchTasks(context: ReadContext, selection: TaskSelection): Promise<Task[]> {
   return toTasks(context, await selection.execute());
 }
 
-export async function getTask(context: ReadContext, id: string): Promise<Task> {
-  const [task] = await fetchTasks(context, visibleTasks(context).where("tasks.id", "=", id));
-  return found(task, "That task");
+interface Within {
+  businessId: string;
+  id: string;
 }
 
+const taskById = precompiled((db, { businessId, id }: Within) =>
+  someTasks(db, businessId).where("tasks.id", "=", id),
+);
+
+/** Whoever it is assigned to. */
+export async function findTask(context: ReadContext, id: string): Promise<Task | undefined> {
+  const rows = await taskById(context.db, { businessId: context.caller.businessId, id });
+  return (await toTasks(context, rows))[0];
+}
+
+export const maySee = ({ caller }: ReadContext, task: Pick<Task, "assigneeId">): boolean =>
+  caller.role === "owner" || caller.id === task.assigneeId;
+
+export async function getTask(context: ReadContext, id: string): Promise<Task> {
+  const task = await findTask(context, id);
+  return found(task && maySee(context, task) ? task : undefined, "That task");
+}
+
+const tasksByProject = precompiled((db, { businessId, id }: Within) =>
+  someTasks(db, businessId)
+    .where("tasks.projectId", "=", id)
+    .where("tasks.archived", "=", 0)
+    .orderBy("tasks.position")
+    .orderBy("tasks.id"),
+);
+
 /** In the order of the work, without archived tasks. */
-export function tasksOfProject(context: ReadContext, projectId: string): Promise<Task[]> {
-  return fetchTasks(
-    context,
-    visibleTasks(context)
-      .where("tasks.projectId", "=", projectId)
-      .where("tasks.archived", "=", 0)
-      .orderBy("tasks.position")
-      .orderBy("tasks.id"),
-  );
+export async function tasksOfProject(context: ReadContext, projectId: string): Promise<Task[]> {
+  const rows = await tasksByProject(context.db, { businessId: context.caller.businessId, id: projectId });
+  return (await toTasks(context, rows)).filter((task) => maySee(context, task));
 }
 
 export async function listTasks(context: ReadContext, query: TaskQuery): Promise<Page<Task>> {
-  const { projectId, assigneeId, status, open, overdue, blocked, dueFrom, dueTo, q } = query;
-  let tasks = visibleTasks(context).where("tasks.archived", "=", toBit(query.archived));
+  const { db, caller, today } = context;
+  const { projectId, assigneeId, archived, status, open, overdue, blocked, dueFrom, dueTo, q } = query;
+  const isOwner = caller.role === "owner";
+  let tasks =
+    projectId || assigneeId || !isOwner
+      ? someTasks(db, caller.businessId)
+      : taskRows(db).where("tasks.businessId", "=", caller.businessId);
+  if (!isOwner) tasks = tasks.where("tasks.assigneeId", "=", caller.id);
+
   // A cancelled project's tasks are on nobody's list; the owner still finds them under the project.
-  if (!projectId || open || context.caller.role !== "owner")
-    tasks = tasks.where("projects.status", "!=", "cancelled");
+  const withCancelled = projectId && !open && isOwner;
+  const undone = open || overdue || blocked || (status && status !== "done");
+  if (undone && !archived && !withCancelled) tasks = tasks.where("open", "=", 1);
+  else tasks = tasks.where("tasks.archived", "=", toBit(archived));
+  if (!withCancelled) tasks = tasks.where(sql<SqlBool>`not ${isCancelled}`);
+
   if (projectId) tasks = tasks.where("tasks.projectId", "=", projectId);
   if (assigneeId) tasks = tasks.where("tasks.assigneeId", "=", assigneeId);
   if (status) tasks = tasks.where("tasks.status", "=", status);
-  if (open !== undefined) tasks = tasks.where("tasks.status", "in", open ? OPEN_STATUSES : ["done"]);
-  if (blocked !== undefined) tasks = tasks.where("tasks.blocked", "=", toBit(blocked));
+  if (open !== undefined) tasks = tasks.where("tasks.status", open ? "!=" : "=", "done");
+  if (blocked !== undefined) tasks = tasks.where(blocked ? isBlocked : sql<SqlBool>`not (${isBlocked})`);
   if (dueFrom) tasks = tasks.where("tasks.dueDate", ">=", dueFrom);
   if (dueTo) tasks = tasks.where("tasks.dueDate", "<=", dueTo);
   if (q) tasks = tasks.where(matchesSearch(q, "tasks.search", "projects.search", "clients.search"));
   if (overdue !== undefined) {
-    const late = sql<SqlBool>`(tasks.status in (${sql.join(OPEN_STATUSES)}) and tasks."dueDate" < ${context.today})`;
+    const late = sql<SqlBool>`(tasks.open = 1 and tasks."dueDate" < ${today})`;
     tasks = tasks.where(overdue ? late : sql<SqlBool>`not ${late}`);
   }
   const direction = status === "done" ? "desc" : "asc";
   const page = await fetchPage(tasks, { by: ["tasks.dueDate", "tasks.id"], direction }, query);
-  return { ...page, items: await toTasks(context, page.items) };
+  return { items: await toTasks(context, page.items), nextCursor: page.nextCursor };
 }

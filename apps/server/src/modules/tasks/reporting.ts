@@ -8,73 +8,76 @@ import {
   type UnappliedReason,
 } from "@bqs/domain/tasks";
 import type { WriteContext } from "../../common/context";
-import { ifGiven, newId, toBit } from "../../common/database/columns";
+import { ifChanged, ifGiven, newId, toBit } from "../../common/database/columns";
+import { precompiled } from "../../common/database/precompiled";
+import { insertRow, updateRow } from "../../common/database/rows";
 import { found } from "../../common/errors";
 import { alertOwners } from "../alerts";
 import { toUpdate } from "./history";
 import { recordSizes } from "./openings";
+import type { Photo } from "./photoProcessing";
+import { storePhoto } from "./photos";
 import { rollUp } from "./projectRollUp";
-import { fetchTasks, tasksOfBusiness } from "./queries";
+import { findTask, maySee } from "./queries";
 
 /** A former assignee may have done the work before hearing of the change, so their report is kept. */
 async function reportableTask(context: WriteContext, id: string): Promise<Task> {
-  const { db, caller } = context;
-  let selection = tasksOfBusiness(context).where("tasks.id", "=", id);
-  if (caller.role !== "owner") {
-    const hadIt = db
-      .selectFrom("formerAssignees")
-      .select("taskId")
-      .where("taskId", "=", id)
-      .where("userId", "=", caller.id);
-    selection = selection.where((task) =>
-      task.or([task("tasks.assigneeId", "=", caller.id), task.exists(hadIt)]),
-    );
-  }
-  const [task] = await fetchTasks(context, selection);
-  return found(task, "That task");
+  const task = found(await findTask(context, id), "That task");
+  if (maySee(context, task)) return task;
+  const hadIt = await context.db
+    .selectFrom("formerAssignees")
+    .select("taskId")
+    .where("taskId", "=", id)
+    .where("userId", "=", context.caller.id)
+    .executeTakeFirst();
+  return found(hadIt && task, "That task");
 }
 
-function whyClosed({ caller }: WriteContext, task: Task): UnappliedReason | null {
+function whyClosed(context: WriteContext, task: Task): UnappliedReason | null {
   if (task.cancelled) return "cancelled";
   if (task.archived) return "archived";
-  return caller.role === "owner" || caller.id === task.assigneeId ? null : "reassigned";
+  return maySee(context, task) ? null : "reassigned";
 }
 
-async function setLaterByAnother({ db, caller }: WriteContext, taskId: string, at: string): Promise<boolean> {
-  const later = await db
+const laterProgress = precompiled((db, { taskId, at, userId }: Record<"taskId" | "at" | "userId", string>) =>
+  db
     .selectFrom("taskUpdates")
     .select("id")
     .where("taskId", "=", taskId)
     .where("at", ">", at)
-    .where("userId", "!=", caller.id)
+    .where("userId", "!=", userId)
     .where("applied", "=", 1)
     .where("progress", "is not", null)
-    .limit(1)
-    .executeTakeFirst();
-  return later !== undefined;
+    .limit(1),
+);
+
+async function setLaterByAnother({ db, caller }: WriteContext, taskId: string, at: string): Promise<boolean> {
+  return (await laterProgress(db, { taskId, at, userId: caller.id })).length > 0;
 }
 
 async function applyToTask(context: WriteContext, task: Task, update: NewTaskUpdate): Promise<void> {
   const { progress = task.progress } = update;
   const blocked = progress < DONE && (update.blocked ?? task.blocked);
   const reason = update.blocked ? update.note : task.blockedNote;
-  await context.db
-    .updateTable("tasks")
-    .set({
-      progress,
-      status: statusAt(progress),
-      blocked: toBit(blocked),
-      blockedNote: blocked ? reason : "",
-    })
-    .where("id", "=", task.id)
-    .execute();
+  await updateRow(context.db, "tasks", {
+    id: task.id,
+    progress,
+    status: ifChanged(statusAt(progress), task.status),
+    blocked: ifChanged(toBit(blocked), toBit(task.blocked)),
+    blockedNote: blocked ? reason : "",
+  });
   if (blocked && reason !== task.blockedNote) {
-    const alert = { kind: "task_blocked", refId: task.id, subject: task.title, detail: reason } as const;
+    const subject = `${task.title} · ${task.projectTitle}`;
+    const alert = { kind: "task_blocked", refId: task.id, subject, detail: reason } as const;
     await alertOwners(context, alert, { except: context.caller.id });
   }
 }
 
-export async function reportOnTask(context: WriteContext, update: NewTaskUpdate): Promise<TaskUpdate> {
+export async function reportOnTask(
+  context: WriteContext,
+  update: NewTaskUpdate,
+  photo?: Photo,
+): Promise<TaskUpdate> {
   const { db, caller, now } = context;
   const { progress, measured = [] } = update;
   const task = await reportableTask(context, update.taskId);
@@ -87,26 +90,24 @@ export async function reportOnTask(context: WriteContext, update: NewTaskUpdate)
   if (applied) await applyToTask(context, task, update);
   // Someone else's newer progress says nothing against a measurement.
   if (!closed && measured.length > 0) await recordSizes(context, task, measured, at);
-  const row = await db
-    .insertInto("taskUpdates")
-    .values({
-      id: newId(),
-      taskId: task.id,
-      projectId: task.projectId,
-      userId: caller.id,
-      progress: progress ?? null,
-      previousProgress: task.progress,
-      note: update.note,
-      blocked: ifGiven(update.blocked, toBit) ?? null,
-      measured: JSON.stringify(measured),
-      applied: toBit(applied),
-      unappliedReason,
-      at,
-      receivedAt: now,
-    })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  const row = {
+    id: newId(),
+    taskId: task.id,
+    projectId: task.projectId,
+    userId: caller.id,
+    progress: progress ?? null,
+    previousProgress: task.progress,
+    note: update.note,
+    blocked: ifGiven(update.blocked, toBit) ?? null,
+    measured: JSON.stringify(measured),
+    applied: toBit(applied),
+    unappliedReason,
+    at,
+    receivedAt: now,
+  };
+  await insertRow(db, "taskUpdates", row);
   const workChanged = applied && progress !== undefined && progress !== task.progress;
   await rollUp(context, task.projectId, { workChanged });
-  return toUpdate({ ...row, taskTitle: task.title, userName: caller.name });
+  const photoId = photo ? await storePhoto(context, row.id, photo) : null;
+  return toUpdate({ ...row, taskTitle: task.title, userName: caller.name, photoId });
 }

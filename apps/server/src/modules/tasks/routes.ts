@@ -1,6 +1,5 @@
 import {
   newTask,
-  newTaskUpdate,
   reassignment,
   task,
   taskChanges,
@@ -17,9 +16,12 @@ import type { Router } from "../../common/http/router";
 import { addTask, changeTask, reassignTasks } from "./assigning";
 import { taskInDetail } from "./detail";
 import { projectTimeline } from "./history";
-import { workloadOn } from "./overview";
+import { processPhoto } from "./photoProcessing";
+import { attachPhoto, photoFile } from "./photos";
 import { listTasks } from "./queries";
 import { reportOnTask } from "./reporting";
+import { photoUpload, updateWithPhoto } from "./uploads";
+import { listWorkload } from "./workload";
 
 export function tasksRoutes(router: Router): void {
   router.read(
@@ -56,12 +58,37 @@ export function tasksRoutes(router: Router): void {
     "POST /task-updates",
     {
       who: "member",
-      summary: "Report progress, a note, a block or measured sizes",
-      body: newTaskUpdate,
+      summary: "Report progress, a note, a block, measured sizes or a photo",
+      body: updateWithPhoto,
+      jsonFields: ["progress", "blocked", "measured"],
+      multipart: true,
       reply: taskUpdate,
       status: 201,
+      prepare: async (_context, { body }) => body.photo && processPhoto(body.photo),
     },
-    (context, { body }) => reportOnTask(context, body),
+    (context, { body, prepared }) => reportOnTask(context, body, prepared),
+  );
+  router.write(
+    "PUT /task-updates/:id/photo",
+    {
+      who: "member",
+      summary: "Add the photo of one's own update",
+      body: photoUpload,
+      multipart: true,
+      reply: taskUpdate,
+      prepare: (_context, { body }) => processPhoto(body.photo),
+    },
+    (context, { id, prepared }) => attachPhoto(context, id, prepared),
+  );
+  router.download(
+    "GET /photos/:id",
+    { who: "member", summary: "Get a task's photo as a JPEG" },
+    (context, { id }) => photoFile(context, id, "image"),
+  );
+  router.download(
+    "GET /photos/:id/thumbnail",
+    { who: "member", summary: "Get a small square of a task's photo" },
+    (context, { id }) => photoFile(context, id, "thumbnail"),
   );
   router.read(
     "GET /task-updates",
@@ -76,6 +103,6 @@ export function tasksRoutes(router: Router): void {
   router.read(
     "GET /workload",
     { who: "owner", summary: "See each active person's open work", query: workloadQuery, reply: workload },
-    (context, { query }) => workloadOn(context, query.day ?? context.today),
+    (context, { query }) => listWorkload(context, query),
   );
 }

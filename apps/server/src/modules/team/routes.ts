@@ -29,7 +29,12 @@ export function teamRoutes(router: Router): void {
   );
   router.write(
     "POST /team/:id/reset-code",
-    { who: "owner", summary: "Give an employee a one-time code to set a new password", reply: resetCode },
+    {
+      who: "owner",
+      summary: "Give an employee a one-time code to set a new password",
+      reply: resetCode,
+      secretReply: true,
+    },
     (context, { id }) => giveResetCode(context, id),
   );
 }

@@ -3,49 +3,57 @@ import { fold, type ListQuery, type Page } from "@bqs/domain/common";
 import type { Invite, Member, MemberChanges, ResetCode } from "@bqs/domain/team";
 import type { ReadContext, WriteContext } from "../../common/context";
 import { toBit } from "../../common/database/columns";
-import { readCursor, writeCursor } from "../../common/database/paging";
+import { fetchPage } from "../../common/database/paging";
+import { updateRow } from "../../common/database/rows";
 import type { Row } from "../../common/database/types";
 import { conflict, found } from "../../common/errors";
 import { endInviteCode, issueInviteCode, issueResetCode, toUser } from "../accounts";
 import { forgetOwnerAlerts } from "../alerts";
 import { setOnDuty } from "../attendance";
+import { openTaskCount } from "../tasks";
 
 const isActiveAs = (role: User["role"], user: User): boolean => user.active && user.role === role;
 
-async function readMembers({ db, caller }: ReadContext, id?: string): Promise<Member[]> {
-  const rows: (Row<"users"> & { openTasks: number | null })[] = await db
+function membersOf({ db, caller }: ReadContext) {
+  return db
     .selectFrom("users")
     .selectAll()
-    .select((outer) =>
-      outer
-        .selectFrom("tasks")
-        .innerJoin("projects", "projects.id", "tasks.projectId")
-        .whereRef("tasks.assigneeId", "=", "users.id")
-        .where("tasks.status", "in", ["todo", "in_progress"])
-        .where("tasks.archived", "=", 0)
-        .where("projects.status", "!=", "cancelled")
-        .select(db.fn.countAll<number>().as("count"))
-        .as("openTasks"),
-    )
-    .where("businessId", "=", caller.businessId)
-    .$if(id !== undefined, (all) => all.where("id", "=", id ?? ""))
-    .orderBy("id")
-    .execute();
-  return rows.map((row) => ({ ...toUser(row), openTasks: row.openTasks ?? 0 }));
+    .select(openTaskCount.as("openTasks"))
+    .where("businessId", "=", caller.businessId);
 }
 
-/** A team is small, so it is searched and paged here and needs no search column. */
-export async function listTeam(context: ReadContext, { q, cursor, limit }: ListQuery): Promise<Page<Member>> {
-  const [after = ""] = cursor ? readCursor(cursor, 1) : [];
-  const wanted = (await readMembers(context)).filter(
-    ({ id, name, email }) => id > after && fold(name, email).includes(fold(q)),
-  );
-  const items = wanted.slice(0, limit);
-  return { items, nextCursor: wanted.length > limit ? writeCursor([items.at(-1)?.id]) : null };
+const toMember = (row: Row<"users"> & { openTasks: number }): Member => ({
+  ...toUser(row),
+  openTasks: row.openTasks,
+});
+
+/**
+ * The ids of those whose name or e-mail holds the search. A team is small, so it needs no search column.
+ * An id that nobody has comes last, because PostgreSQL refuses `in ()`.
+ */
+export async function findMembers({ db, caller }: ReadContext, search: string): Promise<string[]> {
+  const team = await db
+    .selectFrom("users")
+    .select(["id", "name", "email"])
+    .where("businessId", "=", caller.businessId)
+    .execute();
+  return [
+    ...team.filter(({ name, email }) => fold(name, email).includes(fold(search))).map(({ id }) => id),
+    "",
+  ];
+}
+
+export async function listTeam(context: ReadContext, query: ListQuery): Promise<Page<Member>> {
+  // People are deactivated, never archived.
+  if (query.archived) return { items: [], nextCursor: null };
+  const all = membersOf(context);
+  const wanted = query.q ? all.where("id", "in", await findMembers(context, query.q)) : all;
+  const { items, nextCursor } = await fetchPage(wanted, { by: ["id"], direction: "asc" }, query);
+  return { items: items.map(toMember), nextCursor };
 }
 
 export async function getMember(context: ReadContext, id: string): Promise<Member> {
-  return found((await readMembers(context, id))[0], "That person");
+  return toMember(found(await membersOf(context).where("id", "=", id).executeTakeFirst(), "That person"));
 }
 
 export function renewInvite({ db, caller, now, changed }: WriteContext): Promise<Invite> {
@@ -62,11 +70,12 @@ export async function changeMember(
   const before = await getMember(context, id);
   const after = { ...before, ...changes };
   if (isActiveAs("owner", before) && !isActiveAs("owner", after)) await requireAnotherOwner(context, id);
-  await db
-    .updateTable("users")
-    .set({ role: after.role, canSell: toBit(after.canSell), active: toBit(after.active) })
-    .where("id", "=", id)
-    .execute();
+  await updateRow(db, "users", {
+    id,
+    role: after.role,
+    canSell: toBit(after.canSell),
+    active: toBit(after.active),
+  });
 
   if (before.role === "owner" && after.role !== "owner") await forgetOwnerAlerts(context, id);
   if (before.active && !after.active) {
@@ -82,8 +91,8 @@ export async function changeMember(
 }
 
 async function requireAnotherOwner(context: ReadContext, id: string): Promise<void> {
-  const team = await readMembers(context);
-  if (team.some((other) => other.id !== id && isActiveAs("owner", other))) return;
+  const others = membersOf(context).where("role", "=", "owner").where("active", "=", 1).where("id", "!=", id);
+  if (await others.executeTakeFirst()) return;
   throw conflict("last_owner", "A business needs one active owner. Make someone else an owner first.");
 }
 

@@ -27,10 +27,17 @@ export const optionalRef = (table: string): Column => ({
 
 export interface SchemaBuilder {
   table(name: string, columns: Record<string, Column>, primaryKey?: string[]): Promise<void>;
-  index(table: string, columns: string[], options?: { unique?: boolean }): Promise<void>;
+  /** With `where`, only rows that pass that SQL are indexed. A query must repeat it, values included. */
+  index(table: string, columns: string[], options?: { unique?: boolean; where?: string }): Promise<void>;
+  dropIndex(table: string, columns: string[]): Promise<void>;
+  /** Adds a whole number that is worked out from other data. `fill` is SQL for its value in each stored row. */
+  derivedColumn(table: string, column: string, fill: string): Promise<void>;
 }
 
-export function schemaBuilder(db: Pick<Kysely<unknown>, "schema">, engine: Engine): SchemaBuilder {
+export function schemaBuilder(
+  db: Pick<Kysely<unknown>, "schema" | "getExecutor">,
+  engine: Engine,
+): SchemaBuilder {
   // Byte order on PostgreSQL too, so that both engines sort and page alike.
   const textType = engine === "postgres" ? sql`text collate "C"` : "text";
   return {
@@ -41,12 +48,21 @@ export function schemaBuilder(db: Pick<Kysely<unknown>, "schema">, engine: Engin
       }
       await (primaryKey ? table.addPrimaryKeyConstraint(`${name}_key`, primaryKey) : table).execute();
     },
-    async index(table, columns, { unique = false } = {}) {
-      const index = db.schema
+    async index(table, columns, { unique = false, where } = {}) {
+      let index = db.schema
         .createIndex([table, ...columns].join("_"))
         .on(table)
         .columns(columns);
+      if (where) index = index.where(sql.raw<boolean>(where));
       await (unique ? index.unique() : index).execute();
+    },
+    dropIndex: (table, columns) => db.schema.dropIndex([table, ...columns].join("_")).execute(),
+    async derivedColumn(table, column, fill) {
+      await db.schema
+        .alterTable(table)
+        .addColumn(column, integer.type, (added) => integer.define(added).defaultTo(0))
+        .execute();
+      await sql`update ${sql.table(table)} set ${sql.ref(column)} = ${sql.raw(fill)}`.execute(db);
     },
   };
 }

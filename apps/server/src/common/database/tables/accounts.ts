@@ -1,3 +1,4 @@
+import type { Role } from "@bqs/domain/common";
 import type { Bit } from "../columns";
 
 export interface AccountsTables {
@@ -25,7 +26,7 @@ export interface AccountsTables {
     name: string;
     email: string;
     passwordHash: string;
-    role: "owner" | "employee";
+    role: Role;
     canSell: Bit;
     active: Bit;
     resetCodeHash: string | null;

@@ -1,3 +1,4 @@
+import type { AttendanceStatus } from "@bqs/domain/attendance";
 import type { Bit } from "../columns";
 
 export interface AttendanceTables {
@@ -7,7 +8,7 @@ export interface AttendanceTables {
     date: string;
     checkIn: string | null;
     checkOut: string | null;
-    status: "present" | "late" | "absent" | "on_leave";
+    status: AttendanceStatus;
     /** Leave was approved over this record. Kept beside `status`, so that cancelling it loses nothing. */
     underLeave: Bit;
     receivedAt: string | null;

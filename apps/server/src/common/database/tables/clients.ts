@@ -1,3 +1,4 @@
+import type { LeadStatus } from "@bqs/domain/clients";
 import type { Bit } from "../columns";
 
 export interface ClientsTables {
@@ -8,7 +9,7 @@ export interface ClientsTables {
     phone: string;
     address: string;
     notes: string;
-    leadStatus: "new" | "contacted" | "quoted" | "won" | "lost";
+    leadStatus: LeadStatus;
     source: string;
     createdBy: string;
     createdAt: string;

@@ -1,3 +1,4 @@
+import type { Leave, LeaveStatus } from "@bqs/domain/leave";
 import type { Bit } from "../columns";
 
 export interface LeaveTables {
@@ -7,9 +8,9 @@ export interface LeaveTables {
     userId: string;
     from: string;
     to: string;
-    type: "sick" | "casual" | "unpaid";
+    type: Leave["type"];
     reason: string;
-    status: "pending" | "approved" | "rejected" | "cancelled";
+    status: LeaveStatus;
     archived: Bit;
   };
 }

@@ -1,3 +1,4 @@
+import type { ProjectStatus } from "@bqs/domain/projects";
 import type { Bit } from "../columns";
 
 export interface ProjectsTables {
@@ -9,7 +10,7 @@ export interface ProjectsTables {
     title: string;
     siteAddress: string;
     instructions: string;
-    status: "active" | "completed" | "cancelled";
+    status: ProjectStatus;
     progress: number;
     lastDueDate: string | null;
     lastActivityAt: string | null;

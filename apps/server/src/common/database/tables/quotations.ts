@@ -1,3 +1,4 @@
+import type { QuotationStatus } from "@bqs/domain/quotations";
 import type { Bit } from "../columns";
 
 export interface QuotationsTables {
@@ -6,7 +7,7 @@ export interface QuotationsTables {
     businessId: string;
     number: string | null;
     clientId: string;
-    status: "draft" | "sent" | "confirmed" | "rejected";
+    status: QuotationStatus;
     taxPct: number;
     subtotal: number;
     taxTotal: number;
@@ -21,6 +22,8 @@ export interface QuotationsTables {
     sentAt: string | null;
     confirmedAt: string | null;
     withdrawnAt: string | null;
+    /** Confirmed, not withdrawn, and without a project. Stored so that Home need not look through them all. */
+    unplanned: Bit;
     archived: Bit;
     search: string;
   };

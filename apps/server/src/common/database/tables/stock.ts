@@ -1,3 +1,4 @@
+import type { MoveType, StockCategory } from "@bqs/domain/stock";
 import type { Bit } from "../columns";
 
 export interface StockTables {
@@ -7,9 +8,11 @@ export interface StockTables {
     name: string;
     sku: string;
     skuKey: string | null;
-    category: "door" | "window" | "material" | "other";
+    category: StockCategory;
     unit: string;
     qty: number;
+    /** What open projects still have to take, kept in step by `refreshReserved`. */
+    reserved: number;
     reorderLevel: number;
     cost: number;
     price: number;
@@ -22,7 +25,7 @@ export interface StockTables {
     id: string;
     businessId: string;
     itemId: string;
-    type: "in" | "out" | "adjust";
+    type: MoveType;
     qty: number;
     difference: number;
     qtyAfter: number;
@@ -38,5 +41,7 @@ export interface StockTables {
     itemId: string;
     planned: number;
     issued: number;
+    /** What the project still reserves, kept in step by `refreshReserved`. */
+    remaining: number;
   };
 }

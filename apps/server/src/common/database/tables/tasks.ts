@@ -1,4 +1,4 @@
-import type { UnappliedReason } from "@bqs/domain/tasks";
+import type { TaskStatus, UnappliedReason } from "@bqs/domain/tasks";
 import type { Bit } from "../columns";
 
 export interface TasksTables {
@@ -9,13 +9,15 @@ export interface TasksTables {
     assigneeId: string;
     title: string;
     dueDate: string;
-    status: "todo" | "in_progress" | "done";
+    status: TaskStatus;
     progress: number;
     position: number;
     /** JSON; null covers every line. */
     lineIds: string | null;
     blocked: Bit;
     blockedNote: string;
+    /** Not done, not archived, and its project not cancelled. `markOpenTasks` keeps it. */
+    open: Bit;
     archived: Bit;
     createdAt: string;
     search: string;
@@ -40,6 +42,13 @@ export interface TasksTables {
     unappliedReason: UnappliedReason | null;
     at: string;
     receivedAt: string;
+  };
+  /** JPEGs. A replaced photo gets a new id, so that its address never shows anything else. */
+  photos: {
+    id: string;
+    updateId: string;
+    thumbnail: Buffer;
+    image: Buffer;
   };
   measuredSizes: {
     projectId: string;
