@@ -64,6 +64,29 @@ export default defineConfig([
     },
   },
   {
+    // These work in Node and in a browser, so no test would catch them.
+    files: ["apps/mobile/{app,common,modules}/**", "packages/domain/src/**"],
+    ignores: [...TESTS, "**/*.web.*"],
+    rules: {
+      "no-restricted-properties": [
+        "error",
+        ...[
+          "toSorted",
+          "groupBy",
+          "PluralRules",
+          "RelativeTimeFormat",
+          "ListFormat",
+          "Segmenter",
+          "supportedValuesOf",
+        ].map((property) => ({ property, message: "A phone's JavaScript engine may lack it." })),
+      ],
+      "no-restricted-imports": [
+        "error",
+        { name: "expo-notifications", message: "Its index throws in Expo Go on Android. Import by file." },
+      ],
+    },
+  },
+  {
     files: ["apps/mobile/{app,common,modules}/**"],
     ignores: [...TESTS, "apps/mobile/common/theme/**"],
     rules: {

@@ -1,4 +1,5 @@
 import type { ExpoConfig } from "expo/config";
+import { withEntitlementsPlist } from "expo/config-plugins";
 
 const APP_ID = "app.bqs.workshop";
 const BRAND = "#4648d4";
@@ -10,10 +11,10 @@ const serverIsPlainHttp = process.env.EXPO_PUBLIC_SERVER_URL?.startsWith("http:"
 const config: ExpoConfig = {
   name: "Business Quotation Staff",
   slug: "business-quotation-staff",
-  version: "1.0.0",
+  version: "1.1.0",
   scheme: "bqs",
   orientation: "portrait",
-  userInterfaceStyle: "light",
+  userInterfaceStyle: "automatic",
   backgroundColor: PAGE,
   icon: "./assets/icon.png",
   ios: {
@@ -28,11 +29,12 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: BRAND },
   },
   web: { output: "single", favicon: "./assets/favicon.png", themeColor: PAGE },
   plugins: [
-    ["expo-router", { asyncRoutes: { web: true, default: false } }],
+    ["expo-router", { asyncRoutes: { web: true, default: false }, sitemap: false }],
     ["expo-splash-screen", { image: "./assets/splash-icon.png", imageWidth: 160, backgroundColor: BRAND }],
     [
       "expo-image-picker",
@@ -53,4 +55,8 @@ const config: ExpoConfig = {
   experiments: { typedRoutes: false, baseUrl: process.env.BQS_WEB_BASE_PATH },
 };
 
-export default config;
+// Notifications are local. The push entitlement that their plugin adds would need a paid Apple account.
+export default withEntitlementsPlist(config, (project) => {
+  delete project.modResults["aps-environment"];
+  return project;
+});

@@ -3,6 +3,10 @@ const preset = require.resolve("babel-preset-expo", { paths: [require.resolve("e
 
 module.exports = (api) => {
   api.cache(true);
-  // zustand's web build reads `import.meta`, which a plain script cannot parse.
-  return { presets: [[preset, { unstable_transformImportMeta: true }]] };
+  return {
+    // zustand's web build reads `import.meta`, which a plain script cannot parse.
+    presets: [[preset, { unstable_transformImportMeta: true }]],
+    // Metro handles `import()`, and Jest does not.
+    env: { test: { plugins: ["@babel/plugin-transform-dynamic-import"] } },
+  };
 };

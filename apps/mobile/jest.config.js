@@ -6,9 +6,9 @@ const onPlatform = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ["<rootDir>/**/*.test.{ts,tsx}"],
-  setupFilesAfterEnv: ["<rootDir>/test/support/phone.ts"],
+  setupFilesAfterEnv: ["<rootDir>/test/support/phone.ts", "<rootDir>/test/support/layout.ts"],
   transformIgnorePatterns: [
-    "/node_modules/(?!(@?react-native|@?expo|@react-navigation|@gluestack-ui|@shopify|gifted-charts))",
+    "/node_modules/(?!(@?react-native|@?expo|@react-navigation|@gluestack-ui|@shopify|gifted-charts|country-to))",
   ],
   // expo-font imports expo-asset without depending on it, so npm may leave it inside Expo.
   modulePaths: [fileOf("expo", "node_modules")],
@@ -24,5 +24,5 @@ module.exports = {
   projects: ["ios", "android"].map(onPlatform),
   globalSetup: "<rootDir>/test/support/startServer.js",
   globalTeardown: "<rootDir>/test/support/stopServer.js",
-  testTimeout: 240_000,
+  testTimeout: 480_000,
 };

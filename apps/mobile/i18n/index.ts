@@ -9,11 +9,15 @@ import home from "./en/home";
 import invoices from "./en/invoices";
 import leave from "./en/leave";
 import ledger from "./en/ledger";
+import offline from "./en/offline";
+import outbox from "./en/outbox";
+import photos from "./en/photos";
 import projects from "./en/projects";
 import quotations from "./en/quotations";
 import reports from "./en/reports";
 import settings from "./en/settings";
 import stock from "./en/stock";
+import stockImport from "./en/stockImport";
 import tasks from "./en/tasks";
 import team from "./en/team";
 
@@ -27,11 +31,15 @@ const en = {
   invoices,
   leave,
   ledger,
+  offline,
+  outbox,
+  photos,
   projects,
   quotations,
   reports,
   settings,
   stock,
+  stockImport,
   tasks,
   team,
 };

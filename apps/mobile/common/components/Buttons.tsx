@@ -38,6 +38,7 @@ export function ActionButton({
       label={label}
       onPress={onPress}
       disabled={disabled || busy}
+      aria-busy={busy}
       style={[styles.button, { backgroundColor }, grow && styles.grow]}
     >
       {busy ? <ActivityIndicator color={colors[ink]} /> : icon && <Icon name={icon} color={ink} size={20} />}
@@ -68,6 +69,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
     minHeight: 48,
     paddingHorizontal: space.md,
+    paddingVertical: space.xs,
     borderRadius: radius.sm,
   },
   grow: { flexGrow: 1, flexShrink: 1 },

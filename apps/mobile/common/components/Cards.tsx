@@ -9,14 +9,22 @@ import { Txt } from "./Txt";
 interface CardProps {
   /** Colours the left edge. */
   edge?: Tone;
+  /** For a row of three lines, so that six fit on a phone. */
+  dense?: boolean;
   onPress?(): void;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-export function Card({ edge, onPress, style, children }: CardProps): ReactElement {
+export function Card({ edge, dense, onPress, style, children }: CardProps): ReactElement {
   const colors = useColors();
-  const look = [useStyles().card, edge && { borderLeftWidth: 4, borderLeftColor: colors[edge] }, style];
+  const styles = useStyles();
+  const look = [
+    styles.card,
+    dense && styles.dense,
+    edge && { borderLeftWidth: 4, borderLeftColor: colors[edge] },
+    style,
+  ];
   return onPress ? (
     <Touchable onPress={onPress} style={look}>
       {children}
@@ -115,8 +123,14 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: space.lg,
     gap: space.xs,
   },
+  dense: { paddingVertical: space.sm, gap: space.hair },
   section: { paddingVertical: space.lg, gap: space.md },
   disc: { width: 36, height: 36, borderRadius: radius.round, alignItems: "center", justifyContent: "center" },
-  tag: { borderRadius: radius.round, paddingHorizontal: space.sm, paddingVertical: space.hair },
+  tag: {
+    maxWidth: "100%",
+    borderRadius: radius.md,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.hair,
+  },
   notice: { borderRadius: radius.sm, padding: space.md },
 }));

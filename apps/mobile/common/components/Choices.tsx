@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { ScrollView, View } from "react-native";
-import { radius, size, space, themedStyles } from "../theme";
+import { radius, space, themedStyles } from "../theme";
 import { Touchable } from "./Touchable";
 import { Txt } from "./Txt";
 
@@ -31,7 +31,7 @@ export function Chip({
   return (
     <Touchable role={role} aria-checked={selected} onPress={onPress} style={styles.target}>
       <View style={[styles.chip, selected && styles.chosenChip]}>
-        <Txt type="label" color={selected ? "onTone" : "ink"}>
+        <Txt type="label" color={selected ? "onTone" : "ink"} numberOfLines={1}>
           {label}
         </Txt>
       </View>
@@ -39,13 +39,14 @@ export function Chip({
   );
 }
 
-/** One line that scrolls sideways, or several lines with `wrap`. */
+/** One line that scrolls sideways across the page's margins, or several lines with `wrap`. */
 export function Chips<Value>({
   options,
   value,
   onChange,
   wrap,
-}: Props<Value> & { wrap?: boolean }): ReactElement {
+  label,
+}: Props<Value> & { wrap?: boolean; label?: string }): ReactElement {
   const styles = useStyles();
   const chips = options.map((option) => (
     <Chip
@@ -55,13 +56,19 @@ export function Chips<Value>({
       onPress={() => onChange(option.value)}
     />
   ));
-  if (wrap) return <View style={[styles.chips, { flexWrap: "wrap" }]}>{chips}</View>;
+  if (wrap)
+    return (
+      <View role="radiogroup" aria-label={label} style={[styles.chips, { flexWrap: "wrap" }]}>
+        {chips}
+      </View>
+    );
   return (
     <ScrollView
       horizontal
+      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      style={{ flexGrow: 0 }}
-      contentContainerStyle={styles.chips}
+      style={styles.toTheEdges}
+      contentContainerStyle={[styles.chips, { paddingHorizontal: space.page }]}
     >
       {chips}
     </ScrollView>
@@ -71,7 +78,7 @@ export function Chips<Value>({
 export function UnderlinedTabs<Value>({ options, value, onChange }: Props<Value>): ReactElement {
   const styles = useStyles();
   return (
-    <View role="tablist" style={{ flexDirection: "row" }}>
+    <View role="tablist" style={{ flexDirection: "row", flexWrap: "wrap" }}>
       {options.map((option) => {
         const selected = option.value === value;
         return (
@@ -94,7 +101,8 @@ export function UnderlinedTabs<Value>({ options, value, onChange }: Props<Value>
 
 const useStyles = themedStyles((colors) => ({
   chips: { flexDirection: "row", columnGap: space.sm },
-  target: { minHeight: size.target, justifyContent: "center" },
+  toTheEdges: { flexGrow: 0, marginHorizontal: -space.page },
+  target: { justifyContent: "center", maxWidth: "100%" },
   chip: {
     borderRadius: radius.round,
     borderWidth: 1,
@@ -105,8 +113,8 @@ const useStyles = themedStyles((colors) => ({
   },
   chosenChip: { backgroundColor: colors.brand, borderColor: colors.brand },
   tab: {
-    flex: 1,
-    minHeight: size.target,
+    flexGrow: 1,
+    paddingHorizontal: space.xs,
     justifyContent: "center",
     borderBottomWidth: 2,
     borderColor: colors.tintStrong,

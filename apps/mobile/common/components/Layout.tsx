@@ -1,10 +1,11 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode, Ref } from "react";
 import { View, type ViewProps } from "react-native";
 import { space } from "../theme";
 
 interface Props extends ViewProps {
   gap?: keyof typeof space;
   grow?: boolean;
+  ref?: Ref<View>;
 }
 
 export function Col({ gap = "md", grow, style, ...props }: Props): ReactElement {
@@ -30,5 +31,23 @@ export function Row({
       ]}
       {...props}
     />
+  );
+}
+
+const PAIR = { justifyContent: "flex-end", rowGap: 0 } as const;
+
+interface PairProps {
+  /** The least width that the words are left with. */
+  least?: number;
+  children: [words: ReactNode, aside: ReactNode];
+}
+
+/** Words, and an amount or a tag to their right. That moves to a line of its own before it would squeeze them. */
+export function Pair({ least = 112, children: [words, aside] }: PairProps): ReactElement {
+  return (
+    <Row wrap style={PAIR}>
+      <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: least }}>{words}</View>
+      {aside}
+    </Row>
   );
 }

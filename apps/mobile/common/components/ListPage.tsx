@@ -1,7 +1,7 @@
-import { FlashList } from "@shopify/flash-list";
 import { useIsFocused } from "expo-router";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
+import { LongList } from "../platform/LongList";
 import type { ServerList } from "../services/queries";
 import { column, lift, radius, space, themedStyles } from "../theme";
 import type { Action } from "./Buttons";
@@ -53,14 +53,15 @@ export function ListPage<Item extends { id: string }>({
         {filters}
       </Col>
       <View
+        testID="rows"
         style={[column, isFocused ? { flex: 1 } : { height }]}
         onLayout={({ nativeEvent }) => setHeight((known) => nativeEvent.layout.height || known)}
       >
-        <FlashList
+        <LongList
           data={items}
           keyExtractor={(item) => item.id}
           renderItem={({ item, index }) => (
-            <Col gap="sm" style={styles.row}>
+            <Col testID="row" gap="xs" style={styles.row}>
               {headingAt(item, index) ? (
                 <Txt type="capitals" color="softInk" role="heading">
                   {headingAt(item, index)}
@@ -75,7 +76,8 @@ export function ListPage<Item extends { id: string }>({
               {list.isPending || list.error ? <NotLoaded {...list} /> : <Empty {...empty} />}
             </View>
           }
-          maintainVisibleContentPosition={{ autoscrollToTopThreshold: 8 }}
+          // Otherwise a row that arrives at the top, such as an order to plan, lands out of sight.
+          maintainVisibleContentPosition={{ disabled: true }}
           onEndReached={list.loadMore}
           refreshControl={usePullToRefresh()}
           keyboardShouldPersistTaps="handled"

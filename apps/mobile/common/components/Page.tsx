@@ -1,16 +1,12 @@
 import { router, useSegments, type Href } from "expo-router";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  KeyboardAvoidingView,
-  RefreshControl,
-  ScrollView,
-  View,
-  type RefreshControlProps,
-} from "react-native";
+import { RefreshControl, View, type RefreshControlProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { FormScroll } from "../forms/FormScroll";
 import { refreshAll } from "../services/queries";
 import { column, size, space, themedStyles } from "../theme";
+import { AboveKeyboard } from "./AboveKeyboard";
 import { IconButton } from "./Buttons";
 import { Col, Row } from "./Layout";
 import { Txt } from "./Txt";
@@ -39,6 +35,13 @@ export function usePullToRefresh(): ReactElement<RefreshControlProps> {
   return <RefreshControl refreshing={pulling} onRefresh={refresh} />;
 }
 
+/** A longer title is set smaller, so that the header leaves room for the page. */
+const SHORT_TITLE = 20;
+
+/** A long title wraps, and a word joiner then keeps its "Q-0001" on one line. */
+export const keepNumberWhole = (title: string): string =>
+  title.length > SHORT_TITLE ? title.replace(/( · Q-)(?=\d)/, "$1\u2060") : title;
+
 /** The one header: a large title under the shell's bar, or a back button on a pushed screen. */
 export function Frame({ title, subtitle, actions, footer, children }: FrameProps): ReactElement {
   const { t } = useTranslation();
@@ -47,23 +50,24 @@ export function Frame({ title, subtitle, actions, footer, children }: FrameProps
   const segments: string[] = useSegments();
   // Kept from the first render, since the segments are those of whichever screen is on top.
   const [inTabs] = useState(segments.includes("(tabs)"));
+  const isLong = title.length > SHORT_TITLE;
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={useSafeAreaInsets().top}
-      enabled={!inTabs}
-      style={[styles.page, !inTabs && { paddingBottom: bottom }]}
-    >
+    <AboveKeyboard enabled={!inTabs} style={[styles.page, !inTabs && { paddingBottom: bottom }]}>
       <Row gap="xs" style={[styles.header, !inTabs && styles.pushedHeader]}>
         {!inTabs && (
           <IconButton icon="arrow-back" color="ink" label={t("common.back")} onPress={() => goBack()} />
         )}
-        <Col gap="hair" grow>
-          <Txt type={inTabs ? "title" : "heading"} role="heading" numberOfLines={2}>
-            {title}
+        <Col gap="hair" grow style={{ minWidth: 88 }}>
+          <Txt
+            type={inTabs ? "title" : isLong ? "subheading" : "heading"}
+            role="heading"
+            aria-label={title}
+            numberOfLines={3}
+          >
+            {keepNumberWhole(title)}
           </Txt>
           {subtitle ? (
-            <Txt type="small" color="softInk">
+            <Txt type="small" color="softInk" numberOfLines={isLong ? 1 : 2}>
               {subtitle}
             </Txt>
           ) : null}
@@ -73,25 +77,21 @@ export function Frame({ title, subtitle, actions, footer, children }: FrameProps
       <View style={{ flex: 1 }}>{children}</View>
       {footer ? (
         <View style={styles.footer}>
-          <Col gap="sm" style={column}>
+          <Col gap="sm" style={[column, { paddingHorizontal: space.page }]}>
             {footer}
           </Col>
         </View>
       ) : null}
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 
 export function Page({ children, ...frame }: FrameProps): ReactElement {
   return (
     <Frame {...frame}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        refreshControl={usePullToRefresh()}
-        contentContainerStyle={useStyles().content}
-      >
+      <FormScroll refreshControl={usePullToRefresh()} contentContainerStyle={useStyles().content}>
         {children}
-      </ScrollView>
+      </FormScroll>
     </Frame>
   );
 }
@@ -117,7 +117,6 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
     borderTopWidth: 1,
     borderColor: colors.tintStrong,
-    paddingHorizontal: space.page,
     paddingVertical: space.md,
   },
 }));

@@ -3,12 +3,12 @@ import { CircularProgress } from "react-native-circular-progress";
 import { useColors } from "../theme";
 import { Txt } from "./Txt";
 
-export function Ring({ percent, size = 52 }: { percent: number; size?: number }): ReactElement {
+export function Ring({ percent, size = 44 }: { percent: number; size?: number }): ReactElement {
   const colors = useColors();
   return (
     <CircularProgress
       size={size}
-      width={size / 11}
+      width={Math.floor(size / 12)}
       fill={percent}
       rotation={0}
       tintColor={percent === 100 ? colors.success : colors.brand}

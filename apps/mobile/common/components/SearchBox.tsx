@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { TextInput, View } from "react-native";
 import { useDebouncedCallback } from "use-debounce";
 import { useBoxStyles } from "../forms/FieldFrame";
-import { size, useColors } from "../theme";
+import { size, TYPE, useColors } from "../theme";
 import { Icon } from "./Icon";
 
 export interface SearchProps {
@@ -22,6 +22,8 @@ export function SearchBox({ placeholder, onChange }: SearchProps): ReactElement 
         placeholderTextColor={useColors().hint}
         returnKeyType="search"
         autoCorrect={false}
+        autoCapitalize="none"
+        maxFontSizeMultiplier={TYPE.body.maxScale}
         maxLength={200}
         onChangeText={useDebouncedCallback(onChange, 200)}
         style={input}

@@ -1,10 +1,15 @@
-import { createContext, useState, type ReactElement, type ReactNode } from "react";
+import { createContext, useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { FormScroll } from "../forms/FormScroll";
+import { askBeforeClosing } from "../platform/device";
+import { KeyboardRoom } from "../platform/KeyboardRoom";
+import { Layer } from "../platform/Layer";
 import { column, radius, space, themedStyles } from "../theme";
 import { ActionButton, IconButton } from "./Buttons";
 import { Col, Row } from "./Layout";
+import { isStrayTap } from "./strayTaps";
 import { Txt } from "./Txt";
 
 interface Props {
@@ -24,6 +29,7 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactElement
   const { bottom } = useSafeAreaInsets();
   const [hasTyping, setHasTyping] = useState(false);
   const [isAsking, setIsAsking] = useState(false);
+  useEffect(() => (hasTyping ? askBeforeClosing() : undefined), [hasTyping]);
   const dismiss = (): void => (hasTyping ? setIsAsking(true) : onClose());
   const question = (
     <>
@@ -37,30 +43,28 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactElement
     </>
   );
   return (
-    <Modal
-      transparent
-      animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={dismiss}
-      aria-label={title}
-    >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={dismiss} />
+    <Layer label={title} onClose={dismiss}>
+      <KeyboardRoom style={styles.scrim}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          style={StyleSheet.absoluteFill}
+          onPress={(event) => isStrayTap("scrim", event) || dismiss()}
+        />
         <View style={[styles.sheet, { paddingBottom: bottom + space.md }]}>
           <Row between style={styles.heading}>
-            <Txt type="heading" role="heading">
+            <Txt type="heading" role="heading" numberOfLines={3}>
               {title}
             </Txt>
             <IconButton icon="close" label={t("common.close")} onPress={dismiss} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.part}>
+          <FormScroll contentContainerStyle={styles.part}>
             <TypingReport value={setHasTyping}>{children}</TypingReport>
-          </ScrollView>
+          </FormScroll>
           {isAsking || footer ? <Col style={styles.part}>{isAsking ? question : footer}</Col> : null}
         </View>
-      </KeyboardAvoidingView>
-    </Modal>
+      </KeyboardRoom>
+    </Layer>
   );
 }
 

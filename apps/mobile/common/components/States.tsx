@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useConnection } from "../services/connection";
 import { radius, space, useColors } from "../theme";
 import { ActionButton, type Action } from "./Buttons";
 import { Icon, type IconName } from "./Icon";
@@ -12,9 +13,16 @@ export interface EmptyProps {
   title: string;
   hint?: string;
   action?: Action;
+  otherAction?: Action;
 }
 
-export function Empty({ icon = "file-tray-outline", title, hint, action }: EmptyProps): ReactElement {
+export function Empty({
+  icon = "file-tray-outline",
+  title,
+  hint,
+  action,
+  otherAction,
+}: EmptyProps): ReactElement {
   return (
     <Col style={{ alignItems: "center", padding: space.xl }}>
       <Icon name={icon} size={44} color="hint" />
@@ -27,6 +35,7 @@ export function Empty({ icon = "file-tray-outline", title, hint, action }: Empty
         </Txt>
       ) : null}
       {action && <ActionButton kind="soft" {...action} />}
+      {otherAction && <ActionButton kind="plain" {...otherAction} />}
     </Col>
   );
 }
@@ -35,6 +44,15 @@ export function Empty({ icon = "file-tray-outline", title, hint, action }: Empty
 export function NotLoaded({ error, refetch }: { error: Error | null; refetch(): unknown }): ReactElement {
   const { t } = useTranslation();
   const bone = { height: 72, borderRadius: radius.md, backgroundColor: useColors().tintStrong };
+  if (useConnection().isOffline) {
+    return (
+      <Empty
+        icon="cloud-offline-outline"
+        title={t("offline.nothingKept")}
+        hint={t("offline.nothingKeptHint")}
+      />
+    );
+  }
   if (error) {
     return (
       <Empty
@@ -55,12 +73,14 @@ export function NotLoaded({ error, refetch }: { error: Error | null; refetch(): 
 }
 
 interface LoadedProps<Data> {
-  query: { data: Data | undefined; error: Error | null; refetch(): unknown };
+  query: { data: Data | undefined; error: Error | null; refetch(): unknown; isFetchedAfterMount?: boolean };
+  /** For a form, which reads its values once: waits until the server has answered or failed. */
+  fresh?: boolean;
   children(data: Data): ReactNode;
 }
 
-export function Loaded<Data>({ query, children }: LoadedProps<Data>): ReactNode {
-  return query.data === undefined ? (
+export function Loaded<Data>({ query, fresh, children }: LoadedProps<Data>): ReactNode {
+  return query.data === undefined || (fresh && !query.isFetchedAfterMount) ? (
     <NotLoaded error={query.error} refetch={query.refetch} />
   ) : (
     children(query.data)

@@ -1,7 +1,9 @@
-import type { ReactElement, ReactNode } from "react";
+import { useEffect, useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from "react";
+import type { View } from "react-native";
 import { Col } from "../components/Layout";
 import { Txt } from "../components/Txt";
 import { radius, size, space, themedStyles, TYPE } from "../theme";
+import { useFormScroll } from "./FormScroll";
 
 export interface FrameProps {
   label: string;
@@ -10,15 +12,26 @@ export interface FrameProps {
   grow?: boolean;
 }
 
-export function FieldFrame({
-  label,
-  hint,
-  grow,
-  error,
-  children,
-}: FrameProps & { error?: string; children: ReactNode }): ReactElement {
+export interface Focusable {
+  focus(): void;
+}
+
+interface Props extends FrameProps {
+  error?: string;
+  /** While it is typed in, the field stays in sight with its label and its error. */
+  active?: boolean;
+  /** Lets a form bring a wrong field into sight, though it holds no text box. */
+  ref?: Ref<Focusable>;
+  children: ReactNode;
+}
+
+export function FieldFrame({ label, hint, grow, error, active, ref, children }: Props): ReactElement {
+  const frame = useRef<View>(null);
+  const { reveal, follow } = useFormScroll();
+  useImperativeHandle(ref, () => ({ focus: () => reveal(frame.current) }), [reveal]);
+  useEffect(() => (active ? follow(frame.current) : undefined), [active, error, follow]);
   return (
-    <Col gap="xs" grow={grow}>
+    <Col ref={frame} gap="xs" grow={grow}>
       <Txt type="label" color="softInk">
         {label}
       </Txt>
@@ -57,7 +70,8 @@ export const useBoxStyles = themedStyles((colors) => ({
     color: colors.ink,
     flex: 1,
     minWidth: 0,
-    minHeight: size.target - 2,
+    minHeight: size.target,
+    alignSelf: "stretch",
     outlineWidth: 0,
     outlineStyle: "solid",
   },

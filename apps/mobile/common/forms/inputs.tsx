@@ -1,13 +1,22 @@
 import { readTypedNumber } from "@bqs/domain/common";
-import { useContext, useState, type ReactElement, type ReactNode, type Ref } from "react";
+import {
+  useContext,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
 import { Icon } from "../components/Icon";
 import { TypingReport } from "../components/Sheet";
 import { Touchable } from "../components/Touchable";
 import { Txt } from "../components/Txt";
 import { DECIMAL_MARK } from "../services/format";
-import { useColors } from "../theme";
-import { FieldFrame, useBoxStyles, type FrameProps } from "./FieldFrame";
+import { space, TYPE, useColors } from "../theme";
+import { FieldFrame, useBoxStyles, type Focusable, type FrameProps } from "./FieldFrame";
+import { useNextBox } from "./FormScroll";
 
 export interface TextBoxProps extends FrameProps, Omit<TextInputProps, "onBlur" | "onChange"> {
   error?: string;
@@ -16,16 +25,40 @@ export interface TextBoxProps extends FrameProps, Omit<TextInputProps, "onBlur" 
   onBlur?(): void;
 }
 
-export function TextBox({ label, hint, grow, error, after, onBlur, ...props }: TextBoxProps): ReactElement {
+/** A phone must not capitalise or correct these. */
+const VERBATIM = { autoCapitalize: "none", autoCorrect: false } as const;
+
+export function TextBox({
+  label,
+  hint,
+  grow,
+  error,
+  after,
+  onBlur,
+  ref,
+  ...props
+}: TextBoxProps): ReactElement {
   const styles = useBoxStyles();
   const [focused, setFocused] = useState(false);
   const reportTyping = useContext(TypingReport);
+  const input = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => input.current as TextInput, []);
+  const next = useNextBox(input);
+  // On iOS a named return key also puts a button above the keypads that have none.
+  const returnKey: TextInputProps =
+    next && !props.onSubmitEditing
+      ? { returnKeyType: "next", submitBehavior: "submit", onSubmitEditing: () => next.focus() }
+      : { returnKeyType: "done" };
+  const isVerbatim = props.inputMode === "email" || props.inputMode === "url" || "secureTextEntry" in props;
   return (
-    <FieldFrame {...{ label, hint, grow, error }}>
+    <FieldFrame {...{ label, hint, grow, error }} active={focused}>
       <View style={[styles.box, focused && styles.focused, Boolean(error) && styles.invalid]}>
         <TextInput
+          ref={input}
           aria-label={label}
+          aria-invalid={Boolean(error)}
           placeholderTextColor={useColors().hint}
+          maxFontSizeMultiplier={TYPE.body.maxScale}
           style={[styles.input, props.multiline && styles.multiline]}
           onChange={() => reportTyping(true)}
           onFocus={() => setFocused(true)}
@@ -33,6 +66,8 @@ export function TextBox({ label, hint, grow, error, after, onBlur, ...props }: T
             setFocused(false);
             onBlur?.();
           }}
+          {...(!props.multiline && returnKey)}
+          {...(isVerbatim && VERBATIM)}
           {...props}
         />
         {after}
@@ -86,16 +121,22 @@ export function PickerBox({
   placeholder,
   onPress,
   ...frame
-}: FrameProps & { value?: string; placeholder?: string; error?: string; onPress(): void }): ReactElement {
+}: FrameProps & {
+  value?: string;
+  placeholder?: string;
+  error?: string;
+  ref?: Ref<Focusable>;
+  onPress(): void;
+}): ReactElement {
   const styles = useBoxStyles();
   return (
     <FieldFrame {...frame}>
       <Touchable
-        label={value ? `${frame.label}: ${value}` : frame.label}
+        label={[frame.label, value || placeholder].filter(Boolean).join(": ")}
         onPress={onPress}
         style={[styles.box, Boolean(frame.error) && styles.invalid]}
       >
-        <Txt color={value ? "ink" : "hint"} style={{ flex: 1 }}>
+        <Txt color={value ? "ink" : "hint"} numberOfLines={2} style={{ flex: 1, marginVertical: space.sm }}>
           {value || placeholder}
         </Txt>
         <Icon name="chevron-down" size={20} />

@@ -25,7 +25,8 @@ export function useSchemaForm<Values extends FieldValues, Output extends FieldVa
   const form = useForm<Values, unknown, Output>({
     resolver: zodResolver(schema),
     defaultValues,
-    mode: "onTouched",
+    // Not on blur: an error that appears as a finger lands on a button moves that button away.
+    mode: "onSubmit",
   });
   const saving = useRef(false);
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { useColorScheme, View } from "react-native";
 import { useBoxStyles } from "../forms/FieldFrame";
 import { size, TYPE, useColors } from "../theme";
 import type { DateInputProps } from "./DateInput";
@@ -10,6 +10,8 @@ export function DateInput({ label, mode, value, onChange }: DateInputProps): Rea
     fontFamily,
     fontSize,
     color: useColors().ink,
+    // Colours the browser's own calendar and its button.
+    colorScheme: useColorScheme(),
     flex: 1,
     minWidth: 0,
     height: size.target,

@@ -10,3 +10,6 @@ export function feelTap(): void {
 export function askBeforeClosing(): () => void {
   return () => {};
 }
+
+/** A touch does not say whether it is part of a double tap. */
+export const mayBeSecondTap = (_event: { nativeEvent: object }): boolean => true;

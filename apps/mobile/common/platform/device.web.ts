@@ -8,3 +8,7 @@ export function askBeforeClosing(): () => void {
   window.addEventListener("beforeunload", ask);
   return () => window.removeEventListener("beforeunload", ask);
 }
+
+/** A mouse counts its own clicks. Not every browser counts a finger's. */
+export const mayBeSecondTap = ({ nativeEvent }: { nativeEvent: object }): boolean =>
+  (nativeEvent as UIEvent).detail > 1 || matchMedia("(pointer: coarse)").matches;

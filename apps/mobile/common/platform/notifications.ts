@@ -1,4 +1,19 @@
-import * as Notifications from "expo-notifications";
+// Not from the package's index: that sets up remote push, which throws in Expo Go on Android.
+import { dismissAllNotificationsAsync } from "expo-notifications/build/dismissAllNotificationsAsync";
+import { AndroidImportance } from "expo-notifications/build/NotificationChannelManager.types";
+import {
+  getPermissionsAsync,
+  requestPermissionsAsync,
+} from "expo-notifications/build/NotificationPermissions";
+import type { NotificationResponse } from "expo-notifications/build/Notifications.types";
+import {
+  addNotificationResponseReceivedListener,
+  clearLastNotificationResponse,
+  getLastNotificationResponse,
+} from "expo-notifications/build/NotificationsEmitter";
+import { setNotificationHandler } from "expo-notifications/build/NotificationsHandler";
+import { scheduleNotificationAsync } from "expo-notifications/build/scheduleNotificationAsync";
+import { setNotificationChannelAsync } from "expo-notifications/build/setNotificationChannelAsync";
 import { Platform } from "react-native";
 
 export interface LocalNotification {
@@ -10,11 +25,12 @@ export interface LocalNotification {
 
 const CHANNEL = "alerts";
 
-Notifications.setNotificationHandler({
+setNotificationHandler({
   handleNotification: async () => ({
     shouldShowBanner: true,
     shouldShowList: true,
-    shouldPlaySound: false,
+    // Android shows no banner for a silent notification.
+    shouldPlaySound: true,
     shouldSetBadge: false,
   }),
 });
@@ -25,25 +41,28 @@ export async function notify(
   channelName: string,
 ): Promise<void> {
   // Android shows its permission prompt only once a channel exists.
-  if (Platform.OS === "android") {
-    await Notifications.setNotificationChannelAsync(CHANNEL, {
-      name: channelName,
-      importance: Notifications.AndroidImportance.HIGH,
-    });
-  }
-  const known = await Notifications.getPermissionsAsync();
-  const { granted } =
-    known.granted || !known.canAskAgain ? known : await Notifications.requestPermissionsAsync();
+  if (Platform.OS === "android")
+    await setNotificationChannelAsync(CHANNEL, { name: channelName, importance: AndroidImportance.HIGH });
+  const known = await getPermissionsAsync();
+  const { granted } = known.granted || !known.canAskAgain ? known : await requestPermissionsAsync();
   if (!granted) return;
-  await Notifications.scheduleNotificationAsync({
-    content: { title, body, data: { address } },
+  await scheduleNotificationAsync({
+    content: { title, body, sound: true, data: { address } },
     trigger: Platform.OS === "android" ? { channelId: CHANNEL } : null,
   });
 }
 
+export const clearNotifications = (): Promise<void> => dismissAllNotificationsAsync();
+
+/** A tap that started the app came before anything listened, so the last one is looked up too. */
 export function onNotificationTap(open: (address: string) => void): () => void {
-  const subscription = Notifications.addNotificationResponseReceivedListener(({ notification }) =>
-    open(String(notification.request.content.data?.address ?? "/")),
-  );
+  function follow(tap: NotificationResponse | null): void {
+    const address = tap?.notification.request.content.data?.address;
+    if (typeof address !== "string") return;
+    clearLastNotificationResponse();
+    open(address);
+  }
+  const subscription = addNotificationResponseReceivedListener(follow);
+  follow(getLastNotificationResponse());
   return () => subscription.remove();
 }

@@ -6,6 +6,8 @@ export async function notify({ title }: LocalNotification): Promise<void> {
   showToast(title, "danger");
 }
 
+export async function clearNotifications(): Promise<void> {}
+
 export function onNotificationTap(): () => void {
   return () => {};
 }

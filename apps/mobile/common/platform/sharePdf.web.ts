@@ -1,6 +1,5 @@
 import { PAPER } from "@bqs/domain/documents";
-
-const LINK_LIFETIME_MS = 60_000;
+import { download } from "./download.web";
 
 /** Draws one sheet at a time, because a canvas of the whole document can pass a browser's size limit. */
 async function draw(html: string): Promise<Blob> {
@@ -25,15 +24,6 @@ async function draw(html: string): Promise<Blob> {
     drawn = drawn.from(source).toContainer().toCanvas().toPdf();
   });
   return drawn.outputPdf("blob");
-}
-
-function download(file: File): void {
-  const link = Object.assign(document.createElement("a"), {
-    href: URL.createObjectURL(file),
-    download: file.name,
-  });
-  link.click();
-  setTimeout(() => URL.revokeObjectURL(link.href), LINK_LIFETIME_MS);
 }
 
 /** Opens the share sheet with the PDF, or downloads it where the browser shares no files. */

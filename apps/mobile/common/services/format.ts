@@ -4,10 +4,11 @@ import { getLocales } from "expo-localization";
 import { useMemo } from "react";
 import { useBusiness } from "./queries";
 
-const { languageTag } = getLocales()[0];
+const { languageTag, decimalSeparator } = getLocales()[0];
 const plain = new Intl.NumberFormat(languageTag, { maximumFractionDigits: 4 });
 
-export const DECIMAL_MARK: DecimalMark = plain.format(1.5).includes(",") ? "," : ".";
+/** The one on the keypad, which on iOS follows the region and not the language. */
+export const DECIMAL_MARK: DecimalMark = decimalSeparator === "," ? "," : ".";
 
 export const formatNumber = (value: number): string => plain.format(value);
 export const formatDay = (day: Day, pattern = "d MMM yyyy"): string =>

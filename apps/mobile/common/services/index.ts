@@ -1,12 +1,8 @@
-export { api, ApiError, signOut, type Params } from "./api";
+export { api, ApiError, type Params } from "./api";
+export { knownRow } from "./cache/knownRows";
+export { useConnection } from "./connection";
 export { formatDay, formatNumber, useFormats, type Formats } from "./format";
-export {
-  queryClient,
-  refreshAll,
-  useBusiness,
-  useServerData,
-  useServerList,
-  useWrite,
-  type ServerList,
-} from "./queries";
+export { refreshAll, useBusiness, useServerData, useServerList, useWrite, type ServerList } from "./queries";
+export { queryClient } from "./queryClient";
+export { signOut } from "./signOut";
 export { useMay, useUser } from "./session";

@@ -2,7 +2,6 @@ import type { Page } from "@bqs/domain/common";
 import type { Business } from "@bqs/domain/settings";
 import {
   keepPreviousData,
-  QueryClient,
   useInfiniteQuery,
   useMutation,
   useQuery,
@@ -12,43 +11,23 @@ import {
 import { useIsFocused } from "expo-router";
 import { useMemo } from "react";
 import { showToast } from "../components/Toasts";
-import { api, ApiError, backOffMs, type Params } from "./api";
-import { useSession } from "./session";
-
-export const queryClient = new QueryClient({
-  defaultOptions: {
-    queries: {
-      refetchInterval: 15_000,
-      // A workshop's Wi-Fi without internet still reaches its server.
-      networkMode: "always",
-      retry: (failures, error) => error instanceof ApiError && error.isPassing && failures < 2,
-      retryDelay: backOffMs,
-    },
-    mutations: { networkMode: "always" },
-  },
-});
-
-// Cleared as a session begins: the screens of one that has just ended still draw while they close.
-useSession.subscribe(({ token }, before) => {
-  if (token && token !== before.token) queryClient.clear();
-});
-
-/** A key starts with the path's first segment, which is the name that live hints use. */
-const keyFor = (shape: "one" | "pages", path: string, params?: Params): unknown[] => [
-  path.split("/")[1],
-  shape,
-  path,
-  params,
-];
+import type { Params } from "./api";
+import { askedAt } from "./cache/askedAt";
+import { knownPage } from "./cache/knownRows";
+import { useConnection } from "./connection";
+import { dataQuery, listQuery, queryClient } from "./queryClient";
+import { useWithQueued } from "./queue/useWithQueued";
 
 /** A null path fetches nothing. Screens hidden under another do not refresh until they show again. */
 export function useServerData<Data>(path: string | null, params?: Params): UseQueryResult<Data> {
-  return useQuery({
-    queryKey: keyFor("one", path ?? "", params),
-    queryFn: () => api.get<Data>(path ?? "", params),
+  const query = useQuery({
+    ...dataQuery<Data>(path ?? "", params),
     enabled: path !== null,
+    // The spread below reads every field, which would redraw the screen when a refetch only begins.
+    notifyOnChangeProps: ["data", "dataUpdatedAt", "error", "isLoading", "isFetchedAfterMount"],
     subscribed: useIsFocused(),
   });
+  return { ...query, data: useWithQueued(query.data, askedAt(query.data)) } as UseQueryResult<Data>;
 }
 
 export interface ServerList<Item, First = Page<Item>> {
@@ -56,6 +35,7 @@ export interface ServerList<Item, First = Page<Item>> {
   /** The first page, with whatever the route adds to it, such as counts. */
   first: First | undefined;
   isPending: boolean;
+  /** Null while there are rows to show, however old. */
   error: Error | null;
   refetch(): Promise<unknown>;
   hasMore: boolean;
@@ -66,18 +46,34 @@ export function useServerList<Item, Extra = unknown>(
   path: string,
   params?: Params,
 ): ServerList<Item, Page<Item> & Extra> {
-  const { data, isPending, error, refetch, hasNextPage, isFetchingNextPage, fetchNextPage } =
-    useInfiniteQuery({
-      queryKey: keyFor("pages", path, params),
-      queryFn: ({ pageParam: cursor }) => api.get<Page<Item> & Extra>(path, { ...params, cursor }),
-      initialPageParam: null as string | null,
-      getNextPageParam: (page) => page.nextCursor,
-      placeholderData: keepPreviousData,
-      subscribed: useIsFocused(),
-    });
-  const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
-  const loadMore = (): void => void (hasNextPage && !isFetchingNextPage && fetchNextPage());
-  return { items, first: data?.pages[0], isPending, error, refetch, hasMore: hasNextPage, loadMore };
+  type Reply = Page<Item> & Extra;
+  const { isOffline } = useConnection();
+  const options = listQuery<Reply>(path, params);
+  const { data, error, refetch, hasNextPage, isFetchingNextPage, fetchNextPage } = useInfiniteQuery({
+    ...options,
+    // The rows of the last filter may stand in for a moment, but not for as long as the signal is away.
+    placeholderData: isOffline ? undefined : keepPreviousData,
+    notifyOnChangeProps: ["data", "dataUpdatedAt", "error", "isFetchingNextPage"],
+    subscribed: useIsFocused(),
+  });
+  const filters = JSON.stringify(options.queryKey[3]);
+  const known = useMemo(
+    () => (isOffline && !data ? knownPage<Reply>(path, JSON.parse(filters) as Params) : undefined),
+    [isOffline, data, path, filters],
+  );
+  const answers = useMemo(() => data?.pages ?? (known && [known]), [data, known]);
+  const pages = useWithQueued(answers, askedAt(data ?? known));
+  const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
+  const failure = pages ? null : error;
+  return {
+    items,
+    first: pages?.[0],
+    isPending: !pages && !failure,
+    error: failure,
+    refetch,
+    hasMore: hasNextPage,
+    loadMore: () => void (hasNextPage && !isFetchingNextPage && fetchNextPage()),
+  };
 }
 
 export const refreshAll = (): Promise<void> => queryClient.invalidateQueries();
@@ -104,10 +100,7 @@ export function useWrite<Result, Input = void>(
   });
 }
 
-export const businessQuery = {
-  queryKey: keyFor("one", "/settings"),
-  queryFn: (): Promise<Business> => api.get<Business>("/settings"),
-};
+export const businessQuery = dataQuery<Business>("/settings");
 
 /** For signed-in screens only: the shell loads it before it shows any of them. */
 export function useBusiness(): Business {

@@ -1,7 +1,9 @@
-import { StyleSheet, useColorScheme, type TextStyle, type ViewStyle } from "react-native";
+import { Appearance, StyleSheet, type ViewStyle } from "react-native";
+import { create } from "zustand";
 import { COLORS, type Colors } from "./colors";
 
 export type { ColorName, Colors, Tone } from "./colors";
+export { TYPE, type TypeName } from "./type";
 
 export const space = {
   hair: 2,
@@ -19,33 +21,10 @@ export const size = { target: 44, field: 52, column: 720 } as const;
 export const lift: ViewStyle = { boxShadow: "0 2px 10px rgba(11, 28, 48, 0.07)" };
 export const column: ViewStyle = { width: "100%", maxWidth: size.column, alignSelf: "center" };
 
-/** `maxScale` caps how far the phone's text size enlarges the role. */
-const role = (
-  fontFamily: string,
-  fontSize: number,
-  lineHeight: number,
-  maxScale: number,
-  more?: TextStyle,
-) => ({
-  style: { fontFamily, fontSize, lineHeight, ...more } satisfies TextStyle,
-  maxScale,
-});
-
-export const TYPE = {
-  hero: role("InterBold", 32, 40, 1.15, { letterSpacing: -0.6 }),
-  title: role("InterBold", 24, 32, 1.2, { letterSpacing: -0.3 }),
-  heading: role("InterSemiBold", 20, 28, 1.25),
-  subheading: role("InterSemiBold", 17, 24, 1.3),
-  strong: role("InterSemiBold", 16, 24, 1.4),
-  body: role("InterRegular", 16, 24, 1.5),
-  label: role("InterMedium", 14, 20, 1.4),
-  small: role("InterRegular", 14, 20, 1.5),
-  caption: role("InterSemiBold", 12, 16, 1.3),
-  capitals: role("InterSemiBold", 11, 16, 1.2, { letterSpacing: 0.8, textTransform: "uppercase" }),
-};
-export type TypeName = keyof typeof TYPE;
-
-const useScheme = (): keyof typeof COLORS => (useColorScheme() === "dark" ? "dark" : "light");
+const systemScheme = (): keyof typeof COLORS => (Appearance.getColorScheme() === "dark" ? "dark" : "light");
+// Not useColorScheme: in a browser it subscribes again at every render of every text, and can miss a change.
+const useScheme = create(systemScheme);
+Appearance.addChangeListener(() => useScheme.setState(systemScheme(), true));
 
 export function useColors(): Colors {
   return COLORS[useScheme()];

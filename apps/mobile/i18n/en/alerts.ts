@@ -8,6 +8,7 @@ export default {
     quotation_confirmed: "Confirmed: {{subject}}",
     task_assigned: "New task: {{subject}}",
     task_blocked: "Blocked: {{subject}}",
+    order_changed: "Order changed: {{subject}}",
     size_differs: "Measured size differs: {{subject}}",
     project_completed: "Completed: {{subject}}",
     member_joined: "{{subject}} joined the team",

@@ -1,14 +1,14 @@
 export default {
   title: "Clients",
   client: "Client",
-  search: "Search by name, phone or address",
+  search: "Search name or phone",
   add: "Add client",
   new: "New client",
   edit: "Edit client",
   save: "Save client",
   added: "Client added",
   choose: "Choose a client",
-  more: "Show more",
+
   empty: "No clients yet",
   emptyHint: "Add whoever asks for a price, and follow the lead until it is won.",
   noMatchesHint: "Try another search or filter.",

@@ -25,7 +25,15 @@ export default {
   leave: "Leave",
   leaveRequests_one: "{{count}} request to decide",
   leaveRequests_other: "{{count}} requests to decide",
-  more: "{{count}} more",
+  more: {
+    blocked: "{{count}} more blocked",
+    overdue: "{{count}} more overdue",
+    toPlan: "{{count}} more to plan",
+    toSettle: "{{count}} more to record",
+    short: "{{count}} more short of stock",
+    leave: "{{count}} more to decide",
+  },
+  quick: { quotation: "Quote a job", people: "Who does what", toBuy: "Buying list" },
   shortHint: "Not enough stock for this job",
   settleHint: "Completed, with materials still reserved",
 } as const;

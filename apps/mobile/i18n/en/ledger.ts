@@ -7,7 +7,7 @@ export default {
   net: "Monthly total",
   empty: "Nothing in this month",
   emptyHint: "Payments on invoices appear here as income.",
-  noneArchived: "Nothing archived in this month",
+  noneArchived: "No archived expenses",
   addExpense: "Add expense",
   editExpense: "Edit expense",
   amount: "Amount",

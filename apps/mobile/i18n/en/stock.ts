@@ -14,7 +14,6 @@ export default {
   newItem: "New item",
   editItem: "Edit item",
   chooseItem: "Choose an item",
-  searchForMore: "Search to find the other items.",
   groups: { door: "Doors", window: "Windows", material: "Materials", other: "Other" },
   categories: { door: "Door", window: "Window", material: "Material", other: "Other" },
   low: "Low",
@@ -60,6 +59,7 @@ export default {
     takenBy: "{{qty}} missing. Was it taken for a project?",
     noProject: "No project",
     recorded: "Recorded",
+    mayBeRefused: "That is more than was last known to be on hand. It is checked when the signal is back.",
   },
   materials: {
     title: "Materials",
@@ -89,8 +89,9 @@ export default {
   },
   buying: {
     open: "Buying list",
-    intro: "Enough to cover every project and get above each reorder level.",
+    intro: "For every project and reorder level",
     emptyHint: "Every project is covered, and every item is above its reorder level.",
+    why: "{{free}} free · reorder at {{level}}",
     line: "{{qty}} {{unit}} × {{name}}",
     share: "Share list",
     receive: "Receive a delivery",

@@ -1,1 +1,1 @@
-export { usePasswordInput } from "./components/credentials";
+export { PasswordField } from "./components/credentials";

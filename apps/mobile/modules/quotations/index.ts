@@ -1,4 +1,6 @@
 export { LinesEditor, LiveTotals } from "./components/LinesEditor";
-export { LineSummary, PricedLines } from "./components/LineSummary";
+export { PricedLines } from "./components/LineSummary";
 export { OpeningSketch } from "./components/OpeningSketch";
+export { offerToVoid } from "./services/offerToVoid";
 export { shareDocument } from "./services/shareDocument";
+export { QuotationRow } from "./components/QuotationRow";

@@ -1,3 +1,4 @@
+export { ComingUp } from "./components/ComingUp";
 export { CoveredLinesField } from "./components/CoveredLinesField";
 export { HandOverSheet } from "./components/HandOverSheet";
 export { OpeningList } from "./components/OpeningList";

@@ -2,9 +2,11 @@ import { QueryClientProvider } from "@tanstack/react-query";
 import { useFonts } from "expo-font";
 import { SplashScreen, Stack } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import { useEffect, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { SafeAreaView } from "react-native-safe-area-context";
-import { queryClient } from "../../services/queries";
+import { keepAppOffline } from "../../platform/offlineApp";
+import { cacheRestored } from "../../services/cache/keepOnDisk";
+import { queryClient } from "../../services/queryClient";
 import { restoreSession, useSession } from "../../services/session";
 import { useColors } from "../../theme";
 import { FONTS } from "../../theme/fonts";
@@ -15,12 +17,15 @@ void SplashScreen.preventAutoHideAsync();
 
 export function RootShell(): ReactNode {
   const [fontsLoaded, fontError] = useFonts(FONTS);
-  const { restored, token } = useSession();
+  const { token } = useSession();
+  const [restored, setRestored] = useState(false);
   const { page } = useColors();
   const ready = restored && (fontsLoaded || fontError !== null);
-  useEffect(() => void restoreSession(), []);
+  useEffect(() => void restoreSession().finally(() => cacheRestored().then(() => setRestored(true))), []);
   useEffect(() => {
-    if (ready) void SplashScreen.hideAsync();
+    if (!ready) return;
+    void SplashScreen.hideAsync();
+    keepAppOffline();
   }, [ready]);
   if (!ready) return null;
 

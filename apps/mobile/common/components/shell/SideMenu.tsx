@@ -1,17 +1,37 @@
 import { router, usePathname } from "expo-router";
 import { Fragment, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, Pressable, ScrollView, View } from "react-native";
+import { Pressable, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Layer } from "../../platform/Layer";
 import { signOut, useBusiness, useUser } from "../../services";
 import { radius, size, space, themedStyles } from "../../theme";
 import { ActionButton } from "../Buttons";
 import { IconDisc } from "../Cards";
-import { Icon } from "../Icon";
+import { Icon, type IconName } from "../Icon";
 import { Col, Row } from "../Layout";
 import { Touchable } from "../Touchable";
 import { Txt } from "../Txt";
 import { addressOf, mayOpen, PLACES, type Place } from "./places";
+
+interface LinkProps {
+  icon: IconName;
+  label: string;
+  isCurrent?: boolean;
+  onPress(): void;
+}
+
+function MenuLink({ icon, label, isCurrent, onPress }: LinkProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable role="link" onPress={onPress} style={[styles.place, isCurrent && styles.current]}>
+      <Icon name={icon} color={isCurrent ? "onTone" : "softInk"} />
+      <Txt type="label" color={isCurrent ? "onTone" : "ink"}>
+        {label}
+      </Txt>
+    </Touchable>
+  );
+}
 
 export function SideMenu({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();
@@ -20,19 +40,12 @@ export function SideMenu({ onClose }: { onClose(): void }): ReactElement {
   const pathname = usePathname();
   const { top, bottom } = useSafeAreaInsets();
   const places = (Object.keys(PLACES) as Place[]).filter((place) => mayOpen(place, user));
-  const open = (place: Place): void => {
+  const open = (address: string): void => {
     onClose();
-    router.navigate(addressOf(place));
+    router.navigate(address);
   };
   return (
-    <Modal
-      transparent
-      animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-      aria-label={t("common.menu")}
-    >
+    <Layer label={t("common.menu")} onClose={onClose}>
       <View style={styles.scrim}>
         <View style={[styles.panel, { paddingTop: top, paddingBottom: bottom }]}>
           <Row gap="md" style={styles.who}>
@@ -44,14 +57,14 @@ export function SideMenu({ onClose }: { onClose(): void }): ReactElement {
               <Txt
                 type="small"
                 color="softInk"
+                numberOfLines={1}
               >{`${t(`common.roles.${user.role}`)} · ${useBusiness().name}`}</Txt>
             </Col>
           </Row>
-          <ScrollView contentContainerStyle={{ padding: space.sm }}>
+          <ScrollView style={styles.places} contentContainerStyle={{ padding: space.sm }}>
             {places.map((place) => {
               const { icon, group } = PLACES[place];
               const startsGroup = group && places.find((other) => PLACES[other].group === group) === place;
-              const current = pathname === addressOf(place);
               return (
                 <Fragment key={place}>
                   {startsGroup ? (
@@ -59,31 +72,31 @@ export function SideMenu({ onClose }: { onClose(): void }): ReactElement {
                       {t(`common.groups.${group}`)}
                     </Txt>
                   ) : null}
-                  <Touchable
-                    role="link"
-                    onPress={() => open(place)}
-                    style={[styles.place, current && styles.current]}
-                  >
-                    <Icon name={`${icon}-outline`} color={current ? "onTone" : "softInk"} />
-                    <Txt type="label" color={current ? "onTone" : "ink"}>
-                      {t(`common.places.${place}`)}
-                    </Txt>
-                  </Touchable>
+                  <MenuLink
+                    icon={`${icon}-outline`}
+                    label={t(`common.places.${place}`)}
+                    isCurrent={pathname === addressOf(place)}
+                    onPress={() => open(addressOf(place))}
+                  />
                 </Fragment>
               );
             })}
+            <MenuLink icon="cloud-upload-outline" label={t("outbox.title")} onPress={() => open("/outbox")} />
           </ScrollView>
           <ActionButton
             kind="plain"
             tone="danger"
             icon="log-out-outline"
             label={t("common.signOut")}
-            onPress={() => void signOut()}
+            onPress={() => {
+              onClose();
+              void signOut();
+            }}
           />
         </View>
         <Pressable role="button" aria-label={t("common.close")} style={{ flex: 1 }} onPress={onClose} />
       </View>
-    </Modal>
+    </Layer>
   );
 }
 
@@ -96,7 +109,8 @@ const useStyles = themedStyles((colors) => ({
     borderTopRightRadius: radius.lg,
     borderBottomRightRadius: radius.lg,
   },
-  who: { padding: space.lg, borderBottomWidth: 1, borderColor: colors.tintStrong },
+  who: { padding: space.lg },
+  places: { borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.tintStrong },
   group: { paddingHorizontal: space.md, paddingTop: space.sm },
   place: {
     flexDirection: "row",

@@ -1,33 +1,28 @@
-import type { User } from "@bqs/domain/accounts";
 import { useQuery } from "@tanstack/react-query";
 import { Stack } from "expo-router";
-import { useEffect, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { signOut } from "../../services/api";
-import { useLiveHints } from "../../services/live";
-import { businessQuery, useServerData } from "../../services/queries";
-import { rememberUser } from "../../services/session";
+import { businessQuery } from "../../services/queries";
+import { OutboxBar } from "../../services/queue/OutboxBar";
+import { signOut } from "../../services/signOut";
 import { space } from "../../theme";
 import { ActionButton } from "../Buttons";
-import { Notice } from "../Cards";
 import { Col } from "../Layout";
 import { NotLoaded } from "../States";
+import { OfflineBanner } from "./Freshness";
 import { gateByRole } from "./RoleGate";
+import { useServerLink } from "./useServerLink";
 
 export function SignedInShell(): ReactElement {
   const { t } = useTranslation();
   const business = useQuery(businessQuery);
-  const { data: me, failureCount } = useServerData<User>("/auth/me");
-  useLiveHints();
-  useEffect(() => {
-    if (me) void rememberUser(me);
-  }, [me]);
+  const isQueueRead = useServerLink();
 
-  if (!business.data) {
+  if (!business.data || !isQueueRead) {
     return (
       <Col style={{ padding: space.page }}>
         <NotLoaded error={business.error} refetch={business.refetch} />
-        {business.error && (
+        {business.errorUpdateCount > 0 && (
           <ActionButton
             kind="plain"
             tone="danger"
@@ -40,7 +35,8 @@ export function SignedInShell(): ReactElement {
   }
   return (
     <>
-      {failureCount > 0 && <Notice text={t("common.offline")} />}
+      <OfflineBanner />
+      <OutboxBar />
       <Stack screenOptions={{ headerShown: false }} screenLayout={gateByRole}>
         <Stack.Screen name="(tabs)" />
       </Stack>

@@ -28,7 +28,7 @@ export function TabStrip({ state, insets }: BottomTabBarProps): ReactElement {
               style={[styles.tab, selected && styles.pill]}
             >
               <Icon name={selected ? icon : `${icon}-outline`} color={selected ? "onTone" : "softInk"} />
-              <Txt type="caption" color={selected ? "onTone" : "softInk"} numberOfLines={1}>
+              <Txt type="tab" color={selected ? "onTone" : "softInk"} numberOfLines={1}>
                 {t(`common.places.${place}`)}
               </Txt>
             </Touchable>

@@ -7,12 +7,13 @@ import { TabStrip } from "./TabStrip";
 import { TopBar } from "./TopBar";
 
 export function TabsShell({ bell }: { bell: ReactNode }): ReactElement {
+  const backgroundColor = useColors().page;
   return (
-    <View style={{ flex: 1, backgroundColor: useColors().page }}>
+    <View style={{ flex: 1, backgroundColor }}>
       <TopBar bell={bell} />
       <Tabs
         backBehavior="history"
-        screenOptions={{ headerShown: false }}
+        screenOptions={{ headerShown: false, sceneStyle: { backgroundColor } }}
         screenLayout={gateByRole}
         tabBar={(props) => <TabStrip {...props} />}
       />

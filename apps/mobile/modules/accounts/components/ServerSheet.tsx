@@ -37,8 +37,6 @@ export function ServerSheet({ onClose }: { onClose(): void }): ReactElement {
         label={t("accounts.serverAddress")}
         hint={t("accounts.serverHint")}
         inputMode="url"
-        autoCapitalize="none"
-        autoCorrect={false}
         onSubmitEditing={save}
       />
       <FormProblem control={control} />

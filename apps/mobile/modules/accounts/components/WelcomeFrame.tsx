@@ -1,10 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Image, KeyboardAvoidingView, ScrollView } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Col, Touchable, Txt } from "@/common/components";
+import { Image } from "react-native";
+import { AboveKeyboard, Col, Touchable, Txt } from "@/common/components";
+import { FormScroll } from "@/common/forms";
 import { useSession } from "@/common/services/session";
-import { radius, size, space, themedStyles } from "@/common/theme";
+import { radius, space, themedStyles } from "@/common/theme";
 import { ServerSheet } from "./ServerSheet";
 
 export function WelcomeFrame({
@@ -21,12 +21,8 @@ export function WelcomeFrame({
   const { server } = useSession();
   const [choosingServer, setChoosingServer] = useState(false);
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={useSafeAreaInsets().top}
-      style={styles.page}
-    >
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <AboveKeyboard style={styles.page}>
+      <FormScroll contentContainerStyle={styles.content}>
         <Col gap="sm" style={styles.heading}>
           <Image aria-hidden source={require("@/assets/icon.png")} style={styles.logo} />
           <Txt type="hero" role="heading" center>
@@ -45,9 +41,9 @@ export function WelcomeFrame({
             {t("common.edit")}
           </Txt>
         </Touchable>
-      </ScrollView>
+      </FormScroll>
       {choosingServer && <ServerSheet onClose={() => setChoosingServer(false)} />}
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 
@@ -63,5 +59,5 @@ const useStyles = themedStyles((colors) => ({
   },
   heading: { alignItems: "center", paddingBottom: space.sm },
   logo: { width: 64, height: 64, borderRadius: radius.md, marginBottom: space.md },
-  server: { minHeight: size.target, justifyContent: "center" },
+  server: { justifyContent: "center" },
 }));

@@ -3,42 +3,34 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActionButton, goBack } from "@/common/components";
 import { FormProblem, TextField, useSchemaForm } from "@/common/forms";
-import { EMAIL_INPUT, usePasswordInput } from "../components/credentials";
+import { EmailField, PasswordField } from "../components/credentials";
 import { WelcomeFrame } from "../components/WelcomeFrame";
 import { resetPassword } from "../services/accountService";
 
 export function ResetScreen(): ReactElement {
   const { t } = useTranslation();
-  const { control, submit, setFocus, formState } = useSchemaForm(passwordReset, {
+  const { control, submit, formState } = useSchemaForm(passwordReset, {
     email: "",
     code: "",
     newPassword: "",
   });
   return (
     <WelcomeFrame title={t("accounts.resetTitle")} hint={t("accounts.resetHint")}>
-      <TextField
-        control={control}
-        name="email"
-        label={t("accounts.email")}
-        {...EMAIL_INPUT}
-        onSubmitEditing={() => setFocus("code")}
-      />
+      <EmailField control={control} name="email" />
       <TextField
         control={control}
         name="code"
         label={t("accounts.resetCode")}
         autoCapitalize="characters"
         autoCorrect={false}
-        returnKeyType="next"
-        onSubmitEditing={() => setFocus("newPassword")}
       />
-      <TextField
+      <PasswordField
         control={control}
         name="newPassword"
         label={t("accounts.newPassword")}
         hint={t("accounts.passwordHint")}
         autoComplete="new-password"
-        {...usePasswordInput()}
+        onSubmitEditing={submit(resetPassword)}
       />
       <FormProblem control={control} />
       <ActionButton

@@ -3,29 +3,23 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActionButton } from "@/common/components";
-import { FormProblem, TextField, useSchemaForm } from "@/common/forms";
-import { EMAIL_INPUT, usePasswordInput } from "../components/credentials";
+import { FormProblem, useSchemaForm } from "@/common/forms";
+import { EmailField, PasswordField } from "../components/credentials";
 import { WelcomeFrame } from "../components/WelcomeFrame";
 import { signIn } from "../services/accountService";
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
-  const { control, submit, setFocus, formState } = useSchemaForm(signInInput, { email: "", password: "" });
+  const { control, submit, formState } = useSchemaForm(signInInput, { email: "", password: "" });
   return (
     <WelcomeFrame title={t("accounts.welcome")} hint={t("accounts.welcomeHint")}>
-      <TextField
-        control={control}
-        name="email"
-        label={t("accounts.email")}
-        {...EMAIL_INPUT}
-        onSubmitEditing={() => setFocus("password")}
-      />
-      <TextField
+      <EmailField control={control} name="email" />
+      <PasswordField
         control={control}
         name="password"
         label={t("accounts.password")}
         autoComplete="current-password"
-        {...usePasswordInput()}
+
         onSubmitEditing={submit(signIn)}
       />
       <FormProblem control={control} />

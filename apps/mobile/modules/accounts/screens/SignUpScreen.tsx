@@ -3,7 +3,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActionButton, goBack, UnderlinedTabs } from "@/common/components";
 import { FormProblem, TextField, useSchemaForm } from "@/common/forms";
-import { EMAIL_INPUT, usePasswordInput } from "../components/credentials";
+import { EmailField, PasswordField } from "../components/credentials";
 import { InviteCodeField } from "../components/InviteCodeField";
 import { WelcomeFrame } from "../components/WelcomeFrame";
 import { signUp } from "../services/accountService";
@@ -11,7 +11,7 @@ import { signUp } from "../services/accountService";
 export function SignUpScreen(): ReactElement {
   const { t } = useTranslation();
   const [joining, setJoining] = useState(false);
-  const { control, submit, setFocus, setValue, formState } = useSchemaForm(signUpInput, {
+  const { control, submit, setValue, formState } = useSchemaForm(signUpInput, {
     name: "",
     email: "",
     password: "",
@@ -36,8 +36,7 @@ export function SignUpScreen(): ReactElement {
           control={control}
           name="businessName"
           label={t("accounts.businessName")}
-          returnKeyType="next"
-          onSubmitEditing={() => setFocus("name")}
+          autoCapitalize="words"
         />
       )}
       <TextField
@@ -45,23 +44,16 @@ export function SignUpScreen(): ReactElement {
         name="name"
         label={t("accounts.name")}
         autoComplete="name"
-        returnKeyType="next"
-        onSubmitEditing={() => setFocus("email")}
+        autoCapitalize="words"
       />
-      <TextField
-        control={control}
-        name="email"
-        label={t("accounts.email")}
-        {...EMAIL_INPUT}
-        onSubmitEditing={() => setFocus("password")}
-      />
-      <TextField
+      <EmailField control={control} name="email" />
+      <PasswordField
         control={control}
         name="password"
         label={t("accounts.password")}
         hint={t("accounts.passwordHint")}
         autoComplete="new-password"
-        {...usePasswordInput()}
+
         onSubmitEditing={submit(signUp)}
       />
       <FormProblem control={control} />

@@ -5,6 +5,7 @@ import {
   type SignInInput,
   type SignUpInput,
 } from "@bqs/domain/accounts";
+import currencies, { type Countries } from "country-to-currency";
 import { getCalendars, getLocales } from "expo-localization";
 import { api } from "@/common/services";
 import { beginSession } from "@/common/services/session";
@@ -18,5 +19,7 @@ export const resetPassword = (input: PasswordReset): Promise<void> => enter("/au
 /** Suggests the phone's time zone and currency for a new business. */
 export function signUp(input: SignUpInput): Promise<void> {
   const timeZone = signUpInput.shape.timeZone.safeParse(getCalendars()[0].timeZone).data;
-  return enter("/auth/signup", { ...input, timeZone, currency: getLocales()[0].currencyCode ?? undefined });
+  // By region, since a browser names no currency.
+  const currency = currencies[getLocales()[0].regionCode as Countries];
+  return enter("/auth/signup", { ...input, timeZone, currency });
 }

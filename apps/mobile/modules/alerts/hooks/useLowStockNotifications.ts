@@ -3,8 +3,9 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { router } from "expo-router";
 import { t } from "i18next";
 import { useEffect } from "react";
-import { notify, onNotificationTap } from "@/common/platform/notifications";
+import { clearNotifications, notify, onNotificationTap } from "@/common/platform/notifications";
 import { useUser } from "@/common/services";
+import { useSession } from "@/common/services/session";
 import { addressOfSubject } from "../services/subjects";
 
 async function notifyOfNew(userId: string, newestFirst: readonly Alert[]): Promise<void> {
@@ -18,6 +19,11 @@ async function notifyOfNew(userId: string, newestFirst: readonly Alert[]): Promi
     await notify({ title, body: alert.detail, address: addressOfSubject(alert) }, t("common.alerts"));
   }
 }
+
+// Whoever signs in next must not find the last user's stock in the tray.
+useSession.subscribe(({ token }, before) => {
+  if (before.token && !token) clearNotifications().catch(console.warn);
+});
 
 /** Rounds run one after another, so that two cannot tell of the same alert. */
 let lastRound = Promise.resolve();

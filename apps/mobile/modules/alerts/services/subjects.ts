@@ -5,7 +5,7 @@ export function addressOfSubject({ kind, refId }: Alert): string {
     "stock-item": `/stock/${refId}`,
     quotation: `/quotations/${refId}`,
     task: `/tasks/${refId}`,
-    project: `/projects/${refId}`,
+    project: `/projects/${refId}${kind === "size_differs" ? "?tab=details" : ""}`,
     user: "/team",
     leave: "/leave",
   };

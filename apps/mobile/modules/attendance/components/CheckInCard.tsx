@@ -1,8 +1,11 @@
-import type { AttendanceAction, OwnAttendance } from "@bqs/domain/attendance";
+import type { OwnAttendance } from "@bqs/domain/attendance";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionButton, Col, IconDisc, Loaded, Row, Section, Tag, Txt } from "@/common/components";
-import { api, refreshAll, useBusiness, useFormats, useServerData, useWrite } from "@/common/services";
+import { ActionButton, Col, IconDisc, Loaded, Pair, Row, Section, Tag, Txt } from "@/common/components";
+import { useBusiness, useFormats, useServerData } from "@/common/services";
+import { OWN_ATTENDANCE } from "@/common/services/queue";
+import { QueueMark, RefusedEntries } from "@/modules/outbox";
+import { useOwnDay } from "../hooks/useOwnDay";
 import { STATUS_TONE } from "./DayRow";
 
 export function CheckInCard(): ReactElement {
@@ -10,14 +13,11 @@ export function CheckInCard(): ReactElement {
   return <Loaded query={query}>{(own) => <OwnDay {...own} />}</Loaded>;
 }
 
-export function OwnDay({ today, open }: OwnAttendance): ReactElement {
+export function OwnDay(known: OwnAttendance): ReactElement {
   const { t } = useTranslation();
   const { time, moment } = useFormats();
   const { workStart } = useBusiness();
-  // Stays busy until the card has changed, so that a second tap finds nothing to repeat.
-  const record = useWrite((action: AttendanceAction["action"]) =>
-    api.post("/attendance", { action }).then(refreshAll),
-  );
+  const { today, open, record, resting } = useOwnDay(known);
 
   function detail(): string {
     if (today?.checkOut) return t("attendance.doneForToday", { time: time(today.checkOut) });
@@ -27,38 +27,46 @@ export function OwnDay({ today, open }: OwnAttendance): ReactElement {
   }
 
   return (
-    <Section>
-      <Row gap="md">
-        <IconDisc icon="time-outline" tone={today ? STATUS_TONE[today.status] : "brand"} />
-        <Col gap="hair" grow>
-          <Txt type="strong">
-            {today?.checkIn
-              ? t("attendance.checkedIn", { time: time(today.checkIn) })
-              : t("attendance.notCheckedIn")}
-          </Txt>
-          <Txt type="small" color="softInk">
-            {detail()}
-          </Txt>
-        </Col>
-        {today && <Tag tone={STATUS_TONE[today.status]} label={t(`attendance.status.${today.status}`)} />}
-      </Row>
-      {!today?.checkIn && (
-        <ActionButton
-          icon="log-in-outline"
-          label={t("attendance.checkIn")}
-          busy={record.isPending}
-          onPress={() => record.mutate("check_in")}
-        />
-      )}
-      {open && (
-        <ActionButton
-          kind="soft"
-          icon="log-out-outline"
-          label={t("attendance.checkOut")}
-          busy={record.isPending}
-          onPress={() => record.mutate("check_out")}
-        />
-      )}
-    </Section>
+    <>
+      <Section>
+        <Pair least={190}>
+          <Row gap="md">
+            <IconDisc icon="time-outline" tone={today ? STATUS_TONE[today.status] : "brand"} />
+            <Col gap="hair" grow>
+              <Txt type="strong">
+                {today?.checkIn
+                  ? t("attendance.checkedIn", { time: time(today.checkIn) })
+                  : t("attendance.notCheckedIn")}
+              </Txt>
+              <Txt type="small" color="softInk">
+                {detail()}
+              </Txt>
+            </Col>
+          </Row>
+          <Col gap="xs" style={{ alignItems: "flex-end" }}>
+            {today && <Tag tone={STATUS_TONE[today.status]} label={t(`attendance.status.${today.status}`)} />}
+            <QueueMark subject={OWN_ATTENDANCE} />
+          </Col>
+        </Pair>
+        {!today?.checkIn && (
+          <ActionButton
+            icon="log-in-outline"
+            label={t("attendance.checkIn")}
+            disabled={resting}
+            onPress={() => record("check_in")}
+          />
+        )}
+        {open && (
+          <ActionButton
+            kind="soft"
+            icon="log-out-outline"
+            label={t("attendance.checkOut")}
+            disabled={resting}
+            onPress={() => record("check_out")}
+          />
+        )}
+      </Section>
+      <RefusedEntries subject={OWN_ATTENDANCE} />
+    </>
   );
 }

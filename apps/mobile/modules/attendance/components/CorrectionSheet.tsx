@@ -63,6 +63,7 @@ export function CorrectionSheet({ person, date, day, onClose }: Props): ReactEle
           control={control}
           name="checkIn"
           mode="time"
+          clearLabel={t("common.clear")}
           label={t("attendance.correction.checkIn")}
           grow
         />
@@ -70,6 +71,7 @@ export function CorrectionSheet({ person, date, day, onClose }: Props): ReactEle
           control={control}
           name="checkOut"
           mode="time"
+          clearLabel={t("common.clear")}
           label={t("attendance.correction.checkOut")}
           hint={
             endsNextDay(watch("checkIn"), watch("checkOut")) ? t("attendance.correction.nextDay") : undefined

@@ -1,7 +1,7 @@
 import type { AttendanceDay, AttendanceStatus } from "@bqs/domain/attendance";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Card, Row, Tag, Txt } from "@/common/components";
+import { Card, Pair, Tag, Txt } from "@/common/components";
 import { useFormats } from "@/common/services";
 import type { Tone } from "@/common/theme";
 
@@ -35,10 +35,10 @@ export function DayRow({ title, day, onPress }: Props): ReactElement {
   ].filter(Boolean);
   return (
     <Card edge={STATUS_TONE[status]} onPress={onPress}>
-      <Row between>
+      <Pair least={140}>
         <Txt type="strong">{title}</Txt>
         <Tag tone={STATUS_TONE[status]} label={t(`attendance.status.${status}`)} />
-      </Row>
+      </Pair>
       {notes.length > 0 && (
         <Txt type="small" color="softInk">
           {notes.join(" · ")}

@@ -20,7 +20,7 @@ function TeamDay(): ReactElement {
   const date = field.day("Day").safeParse(typed).data ?? formats.today();
   return (
     <Page title={t("common.places.attendance")} subtitle={formats.day(date, "EEEE, d MMM yyyy")}>
-      <Row>
+      <Row gap="hair">
         <IconButton
           icon="chevron-back"
           label={t("attendance.dayBefore")}
@@ -35,7 +35,8 @@ function TeamDay(): ReactElement {
           onPress={() => setTyped(addDays(date, 1))}
         />
       </Row>
-      <DayGrid date={date} />
+      {/* A list keeps its rows while the next ones load, and another day's would mislead. */}
+      <DayGrid key={date} date={date} />
     </Page>
   );
 }

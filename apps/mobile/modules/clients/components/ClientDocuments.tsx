@@ -1,14 +1,14 @@
 import type { Invoice } from "@bqs/domain/invoices";
 import type { Project } from "@bqs/domain/projects";
-import { PENDING_NUMBER, type Quotation } from "@bqs/domain/quotations";
+import { documentTotals, PENDING_NUMBER, type Quotation } from "@bqs/domain/quotations";
 import { dayIn } from "@bqs/domain/common";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Card, Empty, NotLoaded, Row, Tag, Txt, UnderlinedTabs } from "@/common/components";
+import { Card, Empty, NotLoaded, Pair, ShowMore, Tag, Txt, UnderlinedTabs } from "@/common/components";
 import { useBusiness, useFormats, useMay, useServerList } from "@/common/services";
+import { useDrafts } from "@/common/services/drafts";
 import type { Tone } from "@/common/theme";
-import { ShowMore } from "./ShowMore";
 
 const KINDS = ["quotations", "projects", "invoices"] as const;
 type Kind = (typeof KINDS)[number];
@@ -35,6 +35,8 @@ interface Summary {
   status: keyof typeof STATUS_TONES;
 }
 
+type Listed = Summary & { id: string };
+
 /** A seller sees quotations only. */
 export function ClientDocuments({ clientId }: { clientId: string }): ReactElement {
   const { t } = useTranslation();
@@ -43,6 +45,13 @@ export function ClientDocuments({ clientId }: { clientId: string }): ReactElemen
   const [chosen, setChosen] = useState<Kind>("quotations");
   const isOwner = useMay("owner");
   const kind = isOwner ? chosen : "quotations";
+  const { drafts = [] } = useDrafts();
+  const onThisPhone = drafts.flatMap(({ id, base, unsent }): Listed[] => {
+    const input = unsent.at(-1)?.input;
+    if (base || input?.clientId !== clientId) return [];
+    const figure = money(documentTotals(input.lines, input.taxPct ?? 0).total);
+    return [{ id, title: PENDING_NUMBER, figure, date: t("quotations.drafts.waiting"), status: "draft" }];
+  });
   return (
     <>
       {isOwner ? (
@@ -58,7 +67,7 @@ export function ClientDocuments({ clientId }: { clientId: string }): ReactElemen
       )}
       {kind === "quotations" && (
         <DocumentList<Quotation>
-          {...{ kind, clientId }}
+          {...{ kind, clientId, onThisPhone }}
           summarise={({ number, total, validUntil, status, withdrawnAt }) => ({
             title: number ?? PENDING_NUMBER,
             figure: money(total),
@@ -96,37 +105,37 @@ export function ClientDocuments({ clientId }: { clientId: string }): ReactElemen
 function DocumentList<Item extends { id: string }>({
   kind,
   clientId,
+  onThisPhone = [],
   summarise,
 }: {
   kind: Kind;
   clientId: string;
+  onThisPhone?: Listed[];
   summarise(item: Item): Summary;
 }): ReactElement {
   const { t } = useTranslation();
   const list = useServerList<Item>(`/${kind}`, { clientId, limit: 10 });
-  if (!list.first) return <NotLoaded {...list} />;
-  if (list.items.length === 0) return <Empty title={t(`clients.documents.none.${kind}`)} />;
+  const rows = [...onThisPhone, ...list.items.map((item) => ({ id: item.id, ...summarise(item) }))];
+  if (rows.length === 0)
+    return list.first ? <Empty title={t(`clients.documents.none.${kind}`)} /> : <NotLoaded {...list} />;
   return (
     <>
-      {list.items.map((item) => {
-        const { title, figure, date, status } = summarise(item);
-        return (
-          <Card key={item.id} edge={STATUS_TONES[status]} onPress={() => router.push(`/${kind}/${item.id}`)}>
-            <Row between>
-              <Txt type="strong">{title}</Txt>
-              <Txt type="strong" figure>
-                {figure}
-              </Txt>
-            </Row>
-            <Row between>
-              <Txt type="small" color="softInk">
-                {date}
-              </Txt>
-              <Tag label={t(`clients.documents.status.${status}`)} tone={STATUS_TONES[status]} />
-            </Row>
-          </Card>
-        );
-      })}
+      {rows.map(({ id, title, figure, date, status }) => (
+        <Card key={id} edge={STATUS_TONES[status]} onPress={() => router.push(`/${kind}/${id}`)}>
+          <Pair>
+            <Txt type="strong">{title}</Txt>
+            <Txt type="strong" figure>
+              {figure}
+            </Txt>
+          </Pair>
+          <Pair>
+            <Txt type="small" color="softInk">
+              {date}
+            </Txt>
+            <Tag label={t(`clients.documents.status.${status}`)} tone={STATUS_TONES[status]} />
+          </Pair>
+        </Card>
+      ))}
       <ShowMore list={list} />
     </>
   );

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from "react";
 import { useController, type Control, type FieldPath, type FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { PickerBox } from "@/common/forms";
+import { knownRow } from "@/common/services";
 import { useClient } from "../hooks/useClients";
 import { ClientSheet } from "./ClientSheet";
 
@@ -15,19 +16,23 @@ export function ClientField<Values extends FieldValues, Output>({
   name: FieldPath<Values>;
 }): ReactElement {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
   const [open, setOpen] = useState(false);
   const [picked, setPicked] = useState<Client>();
-  const stored = useClient(field.value);
-  const client = stored.data ?? (picked?.id === field.value ? picked : undefined);
+  const stored = useClient(value);
+  const client = stored.data ?? (picked?.id === value ? picked : knownRow<Client>("/clients", value));
   const pick = (choice: Client): void => {
     setPicked(choice);
-    field.onChange(choice.id);
+    onChange(choice.id);
     setOpen(false);
   };
   return (
     <>
       <PickerBox
+        ref={ref}
         label={t("clients.client")}
         placeholder={t(stored.isLoading ? "common.loading" : "clients.choose")}
         value={client?.name}

@@ -1,7 +1,7 @@
 import type { Client, LeadStatus } from "@bqs/domain/clients";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Card, Row, Tag, Txt } from "@/common/components";
+import { Card, Pair, Tag, Txt } from "@/common/components";
 import type { Tone } from "@/common/theme";
 
 const STAGE_TONES: Record<LeadStatus, Tone> = {
@@ -18,12 +18,12 @@ export function ClientRow({ client, onPress }: { client: Client; onPress(): void
   const contact = [client.phone, client.address].filter(Boolean).join(" · ");
   return (
     <Card edge={tone} onPress={onPress}>
-      <Row between>
+      <Pair>
         <Txt type="strong" numberOfLines={2}>
           {client.name}
         </Txt>
         <Tag label={t(`clients.stages.${client.leadStatus}`)} tone={tone} />
-      </Row>
+      </Pair>
       {contact ? (
         <Txt type="small" color="softInk" numberOfLines={1}>
           {contact}

@@ -1,12 +1,11 @@
 import { clientInput, type Client } from "@bqs/domain/clients";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionButton, Empty, NotLoaded, SearchBox, Sheet } from "@/common/components";
+import { ActionButton, Empty, NotLoaded, SearchBox, Sheet, ShowMore } from "@/common/components";
 import { FormProblem, useSchemaForm } from "@/common/forms";
 import { addClient, useClients } from "../hooks/useClients";
 import { ClientRow } from "./ClientRow";
 import { ContactFields } from "./ContactFields";
-import { ShowMore } from "./ShowMore";
 
 /** Choosing and adding share one sheet, since iOS shows only one at a time. */
 export function ClientSheet({

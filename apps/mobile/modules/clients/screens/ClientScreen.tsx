@@ -1,7 +1,8 @@
+import type { ClientDetail } from "@bqs/domain/clients";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionButton, IconButton, NotLoaded, Notice, Page } from "@/common/components";
+import { ActionButton, IconButton, LoadedPage, Notice, Page } from "@/common/components";
 import { useWrite } from "@/common/services";
 import { ClientDocuments } from "../components/ClientDocuments";
 import { ClientFacts } from "../components/ClientFacts";
@@ -10,16 +11,18 @@ import { changeClient, useClient } from "../hooks/useClients";
 
 export function ClientScreen(): ReactElement {
   const { t } = useTranslation();
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const { data: client, error, refetch } = useClient(id);
+  const query = useClient(useLocalSearchParams<{ id: string }>().id);
+  return (
+    <LoadedPage title={t("clients.client")} query={query}>
+      {(client) => <ClientView client={client} />}
+    </LoadedPage>
+  );
+}
+
+function ClientView({ client }: { client: ClientDetail }): ReactElement {
+  const { t } = useTranslation();
+  const { id } = client;
   const restore = useWrite(() => changeClient(id, { archived: false }), { done: t("clients.restored") });
-  if (!client) {
-    return (
-      <Page title={t("clients.client")}>
-        <NotLoaded {...{ error, refetch }} />
-      </Page>
-    );
-  }
   return (
     <Page
       title={client.name}

@@ -16,7 +16,7 @@ interface Props {
 /** A tile grows to the whole row before its figure would be cut. */
 const TILE = {
   flexGrow: 1,
-  minWidth: "45%",
+  minWidth: "47%",
   paddingHorizontal: space.md,
   justifyContent: "space-between",
 } as const;
@@ -27,7 +27,7 @@ export function FigureTile({ icon, tone, label, value, onPress, firstStep }: Pro
     <Card edge={tone} style={TILE} onPress={value === null ? undefined : onPress}>
       <Row>
         <IconDisc icon={icon} tone={tone} />
-        <Txt type="capitals" color="softInk" style={{ width: 88 }}>
+        <Txt type="capitals" color="softInk" style={{ width: 56, flexGrow: 1 }}>
           {label}
         </Txt>
       </Row>

@@ -7,13 +7,16 @@ import { useFormats } from "@/common/services";
 import { StockRow } from "@/modules/stock";
 import { FigureTile } from "./FigureTile";
 import { NeedsAttention } from "./NeedsAttention";
+import { QuickActions } from "./QuickActions";
 
-const goTo = (address: string) => (): void => router.navigate(address);
+const opens = (address: string) => (): void => router.navigate(address);
 
 export function OwnerOverview({ home }: { home: OwnerHome }): ReactElement {
   const { t } = useTranslation();
   const { money, number } = useFormats();
   const { attendance, tasks, stock, unpaid, sales } = home;
+  // Only a new business is offered first steps. In a working one, nothing is a figure too.
+  const isShown = (count: number): boolean => count > 0 || home.projects.any;
   return (
     <>
       <Row gap="md" wrap style={{ alignItems: "stretch" }}>
@@ -21,42 +24,43 @@ export function OwnerOverview({ home }: { home: OwnerHome }): ReactElement {
           icon="checkbox-outline"
           tone="brand"
           label={t("home.openTasks")}
-          value={tasks.open > 0 ? number(tasks.open) : null}
-          onPress={goTo("/projects")}
-          firstStep={{ label: t("home.planJob"), onPress: goTo("/projects") }}
+          value={isShown(tasks.open) ? number(tasks.open) : null}
+          onPress={opens("/projects")}
+          firstStep={{ label: t("home.planJob"), onPress: opens("/projects") }}
         />
         <FigureTile
           icon="people-outline"
           tone="violet"
           label={t("home.attendance")}
           value={attendance.employees > 0 ? t("home.attendanceOf", attendance) : null}
-          onPress={goTo("/attendance")}
-          firstStep={{ label: t("home.invite"), onPress: goTo("/team") }}
+          onPress={opens("/attendance")}
+          firstStep={{ label: t("home.invite"), onPress: opens("/team") }}
         />
         <FigureTile
           icon="trending-up-outline"
           tone="success"
           label={t("home.sales")}
-          value={sales.count > 0 ? money(sales.total) : null}
-          onPress={goTo("/reports")}
-          firstStep={{ label: t("home.addQuotation"), onPress: goTo("/quotations/new") }}
+          value={isShown(sales.count) ? money(sales.total) : null}
+          onPress={opens("/reports")}
+          firstStep={{ label: t("home.addQuotation"), onPress: opens("/quotations/new") }}
         />
         <FigureTile
           icon="receipt-outline"
           tone="blue"
           label={t("home.unpaid")}
-          value={unpaid.count > 0 ? money(unpaid.total) : null}
-          onPress={goTo("/invoices?status=due")}
-          firstStep={{ label: t("home.addInvoice"), onPress: goTo("/invoices/new") }}
+          value={isShown(unpaid.count) ? money(unpaid.total) : null}
+          onPress={opens("/invoices?status=due")}
+          firstStep={{ label: t("home.addInvoice"), onPress: opens("/invoices/new") }}
         />
       </Row>
       <NeedsAttention home={home} />
+      <QuickActions />
       <Row between>
         <Txt type="subheading" role="heading">
           {t("home.lowStock")}
         </Txt>
         {stock.lowCount > 0 && (
-          <ActionButton kind="plain" label={t("home.seeAll")} onPress={goTo("/stock?filter=low")} />
+          <ActionButton kind="plain" label={t("home.seeAll")} onPress={opens("/stock?filter=low")} />
         )}
       </Row>
       {stock.lowItems.map((item) => (
@@ -68,7 +72,7 @@ export function OwnerOverview({ home }: { home: OwnerHome }): ReactElement {
             {t(stock.itemCount > 0 ? "home.stockFine" : "home.nothingYet")}
           </Txt>
           {stock.itemCount === 0 && (
-            <ActionButton kind="soft" label={t("home.addItem")} onPress={goTo("/stock/new")} />
+            <ActionButton kind="soft" label={t("home.addItem")} onPress={opens("/stock/new")} />
           )}
         </Card>
       )}

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Loaded, Page, Txt } from "@/common/components";
 import { useFormats, useServerData, useUser } from "@/common/services";
 import { OwnDay } from "@/modules/attendance";
-import { TodaysTasks } from "@/modules/tasks";
+import { ComingUp, TodaysTasks } from "@/modules/tasks";
 import { OwnerOverview } from "../components/OwnerOverview";
 
 export function HomeScreen(): ReactElement {
@@ -27,6 +27,7 @@ export function HomeScreen(): ReactElement {
                 {t("home.todaysTasks")}
               </Txt>
               <TodaysTasks tasks={home.todaysTasks} />
+              <ComingUp todays={home.todaysTasks} />
             </>
           )
         }

@@ -10,7 +10,7 @@ import type { Quotation } from "@bqs/domain/quotations";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionButton, Empty, Loaded, Page, Row, showToast } from "@/common/components";
+import { ActionButton, Empty, goBack, Loaded, Page, showToast } from "@/common/components";
 import { DateField, FormProblem, NumberField, useLeaveGuard, useSchemaForm } from "@/common/forms";
 import { api, useBusiness, useFormats, useServerData } from "@/common/services";
 import { ClientField } from "@/modules/clients";
@@ -19,13 +19,12 @@ import { LinesEditor, LiveTotals, PricedLines } from "@/modules/quotations";
 const useUsualDueDate = (): Day => addDays(useFormats().today(), PAYMENT_TERM_DAYS);
 
 /** Creates the invoice and opens it in place of the form. */
-function useCreate(hasUnsaved: boolean): (input: InvoiceInput) => Promise<void> {
+function useCreate(beforeLeaving?: () => void): (input: InvoiceInput) => Promise<void> {
   const { t } = useTranslation();
-  const release = useLeaveGuard(hasUnsaved);
   return async (input) => {
     const { id, number } = await api.post<Invoice>("/invoices", input);
     showToast(t("invoices.created", { number }));
-    release();
+    beforeLeaving?.();
     router.replace(`/invoices/${id}`);
   };
 }
@@ -34,7 +33,7 @@ export function QuotedInvoiceForm({ quotationId }: { quotationId: string }): Rea
   const { t } = useTranslation();
   const query = useServerData<Quotation>(`/quotations/${quotationId}`);
   const { control, submit, formState } = useSchemaForm(invoiceInput, { dueDate: useUsualDueDate() });
-  const create = useCreate(false);
+  const create = useCreate();
   const save = submit((values) => create({ ...values, quotationId }));
   const { data } = query;
   if (data?.invoiceId && !formState.isSubmitting) {
@@ -66,30 +65,43 @@ export function QuotedInvoiceForm({ quotationId }: { quotationId: string }): Rea
   );
 }
 
-export function TypedInvoiceForm(): ReactElement {
+/** Makes an invoice from typed lines, or edits the lines of one. */
+export function TypedInvoiceForm({ invoice }: { invoice?: Invoice }): ReactElement {
   const { t } = useTranslation();
+  const blank = { clientId: "", lines: [], taxPct: useBusiness().defaultTaxPct, dueDate: useUsualDueDate() };
+  const { clientId, lines, taxPct, dueDate } = invoice ?? blank;
   const { control, submit, formState } = useSchemaForm(typedInvoiceInput, {
-    clientId: "",
-    lines: [],
-    taxPct: useBusiness().defaultTaxPct,
-    dueDate: useUsualDueDate(),
+    clientId,
+    lines,
+    taxPct,
+    dueDate,
   });
-  const create = useCreate(formState.isDirty);
+  const release = useLeaveGuard(formState.isDirty);
+  const create = useCreate(release);
+  const save = submit(async (values) => {
+    if (!invoice) return create(values);
+    await api.patch(`/invoices/${invoice.id}`, values);
+    showToast(t("common.saved"));
+    release();
+    goBack(`/invoices/${invoice.id}`);
+  });
   const footer = (
     <>
       <FormProblem control={control} />
       <LiveTotals control={control} />
-      <ActionButton label={t("invoices.create")} busy={formState.isSubmitting} onPress={submit(create)} />
+      <ActionButton
+        label={t(invoice ? "common.save" : "invoices.create")}
+        busy={formState.isSubmitting}
+        onPress={save}
+      />
     </>
   );
   return (
-    <Page title={t("invoices.new")} footer={footer}>
-      <ClientField control={control} name="clientId" />
+    <Page title={invoice?.number ?? t("invoices.new")} subtitle={invoice?.clientName} footer={footer}>
+      {!invoice && <ClientField control={control} name="clientId" />}
       <LinesEditor control={control} />
-      <Row top>
-        <NumberField grow control={control} name="taxPct" label={t("invoices.taxPct")} whenEmpty={0} />
-        <DateField grow control={control} name="dueDate" label={t("invoices.dueDate")} />
-      </Row>
+      <NumberField control={control} name="taxPct" label={t("invoices.taxPct")} whenEmpty={0} />
+      <DateField control={control} name="dueDate" label={t("invoices.dueDate")} />
     </Page>
   );
 }

@@ -2,7 +2,7 @@ import type { Invoice, InvoiceStatus } from "@bqs/domain/invoices";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Card, Row, Tag, Txt } from "@/common/components";
+import { Card, Pair, Row, Tag, Txt } from "@/common/components";
 import { useFormats } from "@/common/services";
 import type { Tone } from "@/common/theme";
 
@@ -34,14 +34,14 @@ export function InvoiceRow({ invoice }: { invoice: Invoice }): ReactElement {
       : t("invoices.issuedOn", { day: day(invoice.issueDate) });
   return (
     <Card edge={edgeOf(invoice)} onPress={() => router.push(`/invoices/${invoice.id}`)}>
-      <Row between top>
-        <Txt type="strong" numberOfLines={1}>
+      <Pair>
+        <Txt type="strong" numberOfLines={2}>
           {invoice.clientName}
         </Txt>
         <Txt type="strong" figure>
           {money(invoice.total)}
         </Txt>
-      </Row>
+      </Pair>
       <Row between wrap gap="xs">
         <Txt type="small" color="softInk">
           {invoice.number} · {when}

@@ -1,19 +1,27 @@
 import {
   invoiceChanges,
   PAYMENT_METHODS,
+  paymentChanges,
   paymentFields,
   reasonInput,
   type Invoice,
+  type Payment,
+  type PaymentMethod,
 } from "@bqs/domain/invoices";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionButton, Sheet, showToast, Txt } from "@/common/components";
+import { ActionButton, Sheet, showToast, Txt, type Choice } from "@/common/components";
 import { ChoiceField, DateField, FormProblem, NumberField, TextField, useSchemaForm } from "@/common/forms";
 import { api, useFormats } from "@/common/services";
 
 interface Props {
   invoice: Invoice;
   onClose(): void;
+}
+
+function useMethods(): Choice<PaymentMethod>[] {
+  const { t } = useTranslation();
+  return PAYMENT_METHODS.map((value) => ({ value, label: t(`invoices.methods.${value}`) }));
 }
 
 export function PaymentSheet({ invoice, onClose }: Props): ReactElement {
@@ -40,13 +48,28 @@ export function PaymentSheet({ invoice, onClose }: Props): ReactElement {
       </Txt>
       <NumberField control={control} name="amount" label={t("invoices.amount")} />
       <DateField control={control} name="date" label={t("invoices.date")} />
+      <ChoiceField control={control} name="method" label={t("invoices.method")} options={useMethods()} />
+      <FormProblem control={control} />
+    </Sheet>
+  );
+}
+
+export function MethodSheet({ payment, onClose }: { payment: Payment; onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  const { money } = useFormats();
+  const { control, submit, formState } = useSchemaForm(paymentChanges, { method: payment.method });
+  const save = submit((changes) => api.patch(`/payments/${payment.id}`, changes).then(onClose));
+  return (
+    <Sheet title={t("invoices.paymentOf", { amount: money(payment.amount) })} onClose={onClose}>
       <ChoiceField
         control={control}
         name="method"
         label={t("invoices.method")}
-        options={PAYMENT_METHODS.map((value) => ({ value, label: t(`invoices.methods.${value}`) }))}
+        hint={t("invoices.onlyMethod")}
+        options={useMethods()}
       />
       <FormProblem control={control} />
+      <ActionButton label={t("common.save")} busy={formState.isSubmitting} onPress={save} />
     </Sheet>
   );
 }

@@ -1,20 +1,21 @@
 import type { Payment } from "@bqs/domain/invoices";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionButton, Col, Row, Section, Txt } from "@/common/components";
+import { ActionButton, Col, IconButton, Row, Section, Txt } from "@/common/components";
 import { useFormats } from "@/common/services";
-import { UndoSheet } from "./InvoiceSheets";
+import { MethodSheet, UndoSheet } from "./InvoiceSheets";
 
 export function PaymentList({ payments }: { payments: Payment[] }): ReactElement {
   const { t } = useTranslation();
   const { money, day } = useFormats();
   const [reversing, setReversing] = useState<Payment>();
+  const [editing, setEditing] = useState<Payment>();
   return (
     <Section title={t("invoices.payments")}>
       {payments.length === 0 && <Txt color="softInk">{t("invoices.noPayments")}</Txt>}
       {payments.map((payment) => (
-        <Row key={payment.id}>
-          <Col gap="hair" grow>
+        <Row key={payment.id} between wrap gap="xs">
+          <Col gap="hair" style={{ flexShrink: 1 }}>
             <Txt
               type="strong"
               figure
@@ -32,10 +33,23 @@ export function PaymentList({ payments }: { payments: Payment[] }): ReactElement
             ) : null}
           </Col>
           {!payment.reversedAt && (
-            <ActionButton kind="plain" label={t("invoices.reverse")} onPress={() => setReversing(payment)} />
+            <Row gap="hair">
+              <IconButton
+                icon="create-outline"
+                color="brand"
+                label={t("invoices.changeMethod")}
+                onPress={() => setEditing(payment)}
+              />
+              <ActionButton
+                kind="plain"
+                label={t("invoices.reverse")}
+                onPress={() => setReversing(payment)}
+              />
+            </Row>
           )}
         </Row>
       ))}
+      {editing && <MethodSheet payment={editing} onClose={() => setEditing(undefined)} />}
       {reversing && (
         <UndoSheet
           title={t("invoices.reverseTitle")}

@@ -1,23 +1,35 @@
-import type { InvoiceDetail } from "@bqs/domain/invoices";
-import { router, useLocalSearchParams } from "expo-router";
+import { whyLinesAreFixed, type InvoiceDetail } from "@bqs/domain/invoices";
+import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionButton, Card, FactRow, Notice, NotLoaded, Page, Row, Section, Txt } from "@/common/components";
-import { api, useBusiness, useFormats, useServerData, useWrite } from "@/common/services";
+import {
+  ActionButton,
+  Card,
+  FactRow,
+  LoadedPage,
+  Notice,
+  Page,
+  Pair,
+  Row,
+  Section,
+  Txt,
+} from "@/common/components";
+import { api, useBusiness, useFormats, useWrite } from "@/common/services";
 import { PricedLines, shareDocument } from "@/modules/quotations";
 import { edgeOf, InvoiceTags } from "../components/InvoiceRow";
 import { DueDateSheet, PaymentSheet, UndoSheet } from "../components/InvoiceSheets";
 import { PaymentList } from "../components/PaymentList";
+import { useInvoice } from "../hooks/useInvoice";
+
+/** The most characters that fit on a small phone in the largest type. */
+const HERO_DIGITS = 11;
 
 export function InvoiceScreen(): ReactElement {
   const { t } = useTranslation();
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const { data, error, refetch } = useServerData<InvoiceDetail>(`/invoices/${id}`);
-  if (data) return <InvoiceView invoice={data} />;
   return (
-    <Page title={t("invoices.one")}>
-      <NotLoaded error={error} refetch={refetch} />
-    </Page>
+    <LoadedPage title={t("invoices.one")} query={useInvoice()}>
+      {(invoice) => <InvoiceView invoice={invoice} />}
+    </LoadedPage>
   );
 }
 
@@ -47,7 +59,6 @@ function InvoiceView({ invoice }: { invoice: InvoiceDetail }): ReactElement {
       <ActionButton
         grow
         kind="soft"
-        icon="share-outline"
         label={t("invoices.share")}
         busy={share.isPending}
         onPress={() => share.mutate()}
@@ -63,13 +74,13 @@ function InvoiceView({ invoice }: { invoice: InvoiceDetail }): ReactElement {
         <Notice tone="neutral" text={t("invoices.voidedBecause", { reason: invoice.voidReason })} />
       ) : null}
       <Card edge={edgeOf(invoice)}>
-        <Row between>
+        <Pair>
           <Txt type="capitals" color="softInk">
             {t("invoices.balance")}
           </Txt>
           <InvoiceTags invoice={invoice} />
-        </Row>
-        <Txt type="hero" figure>
+        </Pair>
+        <Txt type={money(balance).length > HERO_DIGITS ? "heading" : "hero"} figure>
           {money(balance)}
         </Txt>
         <Txt type="small" color="softInk">
@@ -100,6 +111,14 @@ function InvoiceView({ invoice }: { invoice: InvoiceDetail }): ReactElement {
       </Section>
       <PaymentList payments={invoice.payments} />
       <PricedLines document={invoice} />
+      {!whyLinesAreFixed(invoice) && (
+        <ActionButton
+          kind="soft"
+          icon="create-outline"
+          label={t("invoices.editLines")}
+          onPress={() => router.push(`/invoices/${id}/edit`)}
+        />
+      )}
       {balance === 0 && (
         <ActionButton
           kind="plain"

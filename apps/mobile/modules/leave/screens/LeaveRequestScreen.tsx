@@ -9,13 +9,16 @@ import { api, useFormats } from "@/common/services";
 export function LeaveRequestScreen(): ReactElement {
   const { t } = useTranslation();
   const tomorrow = addDays(useFormats().today(), 1);
-  const { control, submit, formState } = useSchemaForm(leaveInput, {
+  const { control, submit, formState, getValues, setValue } = useSchemaForm(leaveInput, {
     from: tomorrow,
     to: tomorrow,
     type: "casual",
     reason: "",
   });
   const release = useLeaveGuard(formState.isDirty);
+  const pushLastDay = (from: string): void => {
+    if (from > getValues("to")) setValue("to", from, { shouldValidate: true });
+  };
   const send = submit(async (request) => {
     await api.post("/leave", request);
     showToast(t("leave.sent"));
@@ -34,7 +37,7 @@ export function LeaveRequestScreen(): ReactElement {
           label={t("leave.type")}
           options={LEAVE_TYPES.map((value) => ({ value, label: t(`leave.types.${value}`) }))}
         />
-        <DateField control={control} name="from" label={t("leave.from")} />
+        <DateField control={control} name="from" label={t("leave.from")} onPicked={pushLastDay} />
         <DateField control={control} name="to" label={t("leave.to")} />
         <TextField control={control} name="reason" label={t("leave.reason")} multiline />
       </Section>

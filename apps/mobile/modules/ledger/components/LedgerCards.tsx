@@ -1,7 +1,7 @@
 import type { LedgerEntry, LedgerTotals } from "@bqs/domain/ledger";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Card, Row, Txt } from "@/common/components";
+import { Card, Pair, Txt } from "@/common/components";
 import { useFormats } from "@/common/services";
 
 export function TotalsCard({ totals }: { totals: LedgerTotals }): ReactElement {
@@ -12,12 +12,12 @@ export function TotalsCard({ totals }: { totals: LedgerTotals }): ReactElement {
       {(["income", "expense", "net"] as const).map((name) => {
         const type = name === "net" ? "subheading" : "body";
         return (
-          <Row key={name} between>
+          <Pair key={name}>
             <Txt type={type}>{t(`ledger.${name}`)}</Txt>
             <Txt type={type} figure>
               {money(totals[name])}
             </Txt>
-          </Row>
+          </Pair>
         );
       })}
     </Card>
@@ -30,14 +30,14 @@ export function EntryRow({ entry, onPress }: { entry: LedgerEntry; onPress(): vo
   const tone = change > 0 ? "success" : "danger";
   return (
     <Card edge={tone} onPress={onPress}>
-      <Row between top>
+      <Pair>
         <Txt type="strong" numberOfLines={2}>
           {entry.category}
         </Txt>
         <Txt type="strong" color={tone} figure>
           {change > 0 ? `+${money(change)}` : money(change)}
         </Txt>
-      </Row>
+      </Pair>
       <Txt type="small" color="softInk" numberOfLines={2}>
         {[day(entry.date), entry.note].filter(Boolean).join(" · ")}
       </Txt>

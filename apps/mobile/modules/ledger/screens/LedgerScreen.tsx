@@ -15,7 +15,8 @@ export function LedgerScreen(): ReactElement {
   const [month, setMonth] = useState(monthOf(today()));
   const [archived, setArchived] = useState(false);
   const [editing, setEditing] = useState<{ expense?: LedgerEntry }>();
-  const list = useServerList<LedgerEntry, LedgerPage>("/ledger", { month, archived });
+  // Archived entries are listed from every month, or nobody would find one again.
+  const list = useServerList<LedgerEntry, LedgerPage>("/ledger", archived ? { archived } : { month });
   const add = { label: t("ledger.addExpense"), onPress: () => setEditing({}) };
   const open = (entry: LedgerEntry): void =>
     entry.invoiceId ? router.push(`/invoices/${entry.invoiceId}`) : setEditing({ expense: entry });
@@ -35,21 +36,23 @@ export function LedgerScreen(): ReactElement {
         }
         list={list}
         filters={
-          <Row between>
-            <IconButton
-              icon="chevron-back"
-              label={t("ledger.previousMonth")}
-              onPress={() => setMonth(addMonths(month, -1))}
-            />
-            <Txt type="subheading">{day(`${month}-01`, "MMMM yyyy")}</Txt>
-            <IconButton
-              icon="chevron-forward"
-              label={t("ledger.nextMonth")}
-              onPress={() => setMonth(addMonths(month, 1))}
-            />
-          </Row>
+          !archived && (
+            <Row between>
+              <IconButton
+                icon="chevron-back"
+                label={t("ledger.previousMonth")}
+                onPress={() => setMonth(addMonths(month, -1))}
+              />
+              <Txt type="subheading">{day(`${month}-01`, "MMMM yyyy")}</Txt>
+              <IconButton
+                icon="chevron-forward"
+                label={t("ledger.nextMonth")}
+                onPress={() => setMonth(addMonths(month, 1))}
+              />
+            </Row>
+          )
         }
-        header={list.first && <TotalsCard totals={list.first.totals} />}
+        header={archived ? undefined : list.first && <TotalsCard totals={list.first.totals} />}
         renderItem={(entry) => <EntryRow entry={entry} onPress={() => open(entry)} />}
         empty={
           archived

@@ -4,18 +4,20 @@ import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { ActionButton, Notice, Page, Section, showToast, Txt } from "@/common/components";
+import { ActionButton, ask, Notice, Page, Section, showToast } from "@/common/components";
 import { DateInput, FieldFrame, FormProblem, useLeaveGuard, useSchemaForm } from "@/common/forms";
 import { useBusiness, useWrite } from "@/common/services";
 import { projectService } from "../hooks/useProjects";
 import { PlanTasks } from "./PlanTasks";
+import { ReplaceOffer } from "./ReplaceOffer";
 import { Shortages } from "./Shortages";
 import { SiteFields } from "./SiteFields";
 
 export function PlanForm({ quotationId, plan }: { quotationId: string; plan: Plan }): ReactElement {
   const { t } = useTranslation();
   const { daysOff } = useBusiness();
-  const { title, siteAddress, replaces } = plan;
+  const { title, siteAddress, replaces, rival } = plan;
+  const isChangedOrder = replaces?.status === "active";
   const { control, submit, formState } = useSchemaForm(planDraft, {
     title,
     siteAddress,
@@ -42,12 +44,14 @@ export function PlanForm({ quotationId, plan }: { quotationId: string; plan: Pla
     router.replace(`/projects/${id}`);
   }
   const assign = submit(async (values) => {
+    const secondJob = {
+      title: t("projects.plan.secondJob"),
+      message: t("projects.plan.secondJobHint"),
+      yes: t("projects.plan.startSecondJob"),
+    };
+    if (isChangedOrder && !(await ask(secondJob))) return;
     openProject(await projectService.create({ ...values, quotationId }));
     showToast(t("projects.plan.created"));
-  });
-  const replace = useWrite((id: string) => projectService.change(id, { quotationId }), {
-    done: t("projects.plan.replaced"),
-    onSuccess: openProject,
   });
   const saveSteps = useWrite(
     () =>
@@ -70,7 +74,7 @@ export function PlanForm({ quotationId, plan }: { quotationId: string; plan: Pla
           <FormProblem control={control} />
           {problem ? <Notice tone="danger" text={problem} /> : null}
           <ActionButton
-            kind={replaces ? "soft" : "solid"}
+            kind={isChangedOrder ? "soft" : "solid"}
             label={
               tasks.length > 0
                 ? t("projects.plan.assign", { count: tasks.length })
@@ -82,25 +86,21 @@ export function PlanForm({ quotationId, plan }: { quotationId: string; plan: Pla
         </>
       }
     >
-      {replaces ? (
+      {replaces && (
+        <ReplaceOffer quotationId={quotationId} project={replaces} onReplaced={() => openProject(replaces)} />
+      )}
+      {rival && (
         <Section>
-          <Txt>{t("projects.plan.replaceHint", { title: replaces.title })}</Txt>
+          <Notice text={t("projects.plan.rival", { number: rival.number })} />
           <ActionButton
-            label={t("projects.plan.replace")}
-            busy={replace.isPending}
-            onPress={() => replace.mutate(replaces.id)}
+            kind="soft"
+            label={t("projects.plan.openRival", { number: rival.number })}
+            onPress={() => router.push(`/quotations/${rival.id}`)}
           />
         </Section>
-      ) : (
-        <Shortages materials={plan.materials} />
       )}
+      {!isChangedOrder && <Shortages materials={plan.materials} />}
       <PlanTasks tasks={tasks} lines={plan.lines} start={start} onChange={tasksField.onChange} />
-      <Section>
-        <FieldFrame label={t("projects.plan.start")} hint={t("projects.plan.startHint")}>
-          <DateInput mode="date" label={t("projects.plan.start")} value={typedStart} onChange={moveStart} />
-        </FieldFrame>
-        <SiteFields control={control} />
-      </Section>
       {formState.dirtyFields.tasks && tasks.length > 0 && (
         <ActionButton
           kind="plain"
@@ -109,6 +109,15 @@ export function PlanForm({ quotationId, plan }: { quotationId: string; plan: Pla
           onPress={() => saveSteps.mutate()}
         />
       )}
+      <Section>
+        <FieldFrame
+          label={t("projects.plan.start")}
+          hint={t(daysOff.length > 0 ? "projects.plan.startHint" : "projects.plan.startHintNoDaysOff")}
+        >
+          <DateInput mode="date" label={t("projects.plan.start")} value={typedStart} onChange={moveStart} />
+        </FieldFrame>
+        <SiteFields control={control} />
+      </Section>
     </Page>
   );
 }

@@ -1,9 +1,9 @@
 import type { DraftTask } from "@bqs/domain/projects";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Card, Icon, IconButton, Row, Touchable, Txt } from "@/common/components";
+import { Card, Icon, IconButton, Pair, Row, Touchable, Txt } from "@/common/components";
 import { useFormats } from "@/common/services";
-import { radius, size, space, themedStyles } from "@/common/theme";
+import { radius, space, themedStyles } from "@/common/theme";
 
 interface Props {
   task: DraftTask;
@@ -18,10 +18,11 @@ export function PlanTaskCard({ task, onEdit, onReassign, onMoveUp }: Props): Rea
   const styles = useStyles();
   const { title, dueDate, assigneeName: name, lineIds } = task;
   const lines = lineIds?.length ? ` · ${t("projects.plan.lineCount", { count: lineIds.length })}` : "";
+  const due = t("projects.plan.due", { day: formats.day(dueDate, "EEE d MMM") }) + lines;
   return (
     <Card edge="brand" style={styles.card}>
-      <Row gap="xs">
-        <Touchable label={t("projects.plan.editNamed", { title })} onPress={onEdit} style={styles.text}>
+      <Pair>
+        <Touchable label={t("projects.plan.editNamed", { title, due })} onPress={onEdit} style={styles.text}>
           <Row gap="xs">
             <Txt type="strong" numberOfLines={2}>
               {title}
@@ -29,39 +30,40 @@ export function PlanTaskCard({ task, onEdit, onReassign, onMoveUp }: Props): Rea
             <Icon name="create-outline" size={16} />
           </Row>
           <Txt type="small" color="softInk">
-            {t("projects.plan.due", { day: formats.day(dueDate, "EEE d MMM") }) + lines}
+            {due}
           </Txt>
         </Touchable>
-        <Touchable
-          label={t("projects.plan.changeAssignee", { title, name })}
-          onPress={onReassign}
-          style={styles.person}
-        >
-          <Txt type="label" color="brand" numberOfLines={2}>
-            {name}
-          </Txt>
-          <Icon name="chevron-down" color="brand" size={16} />
-        </Touchable>
-        <IconButton
-          icon="arrow-up"
-          label={t("projects.plan.moveUp", { title })}
-          disabled={!onMoveUp}
-          onPress={() => onMoveUp?.()}
-        />
-      </Row>
+        <Row gap="hair">
+          <Touchable
+            label={t("projects.plan.changeAssignee", { title, name })}
+            onPress={onReassign}
+            style={styles.person}
+          >
+            <Txt type="label" color="brand" numberOfLines={1}>
+              {name}
+            </Txt>
+            <Icon name="chevron-down" color="brand" size={16} />
+          </Touchable>
+          <IconButton
+            icon="arrow-up"
+            label={t("projects.plan.moveUp", { title })}
+            disabled={!onMoveUp}
+            onPress={() => onMoveUp?.()}
+          />
+        </Row>
+      </Pair>
     </Card>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   card: { paddingRight: space.xs },
-  text: { flex: 1, minWidth: 0, minHeight: size.target, justifyContent: "center" },
+  text: { justifyContent: "center" },
   person: {
     flexDirection: "row",
     alignItems: "center",
     gap: space.xs,
-    maxWidth: "36%",
-    minHeight: size.target,
+    maxWidth: 136,
     paddingHorizontal: space.md,
     borderRadius: radius.lg,
     backgroundColor: colors.brandSoft,

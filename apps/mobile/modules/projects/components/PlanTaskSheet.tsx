@@ -1,6 +1,6 @@
 import { LIMITS } from "@bqs/domain/common";
 import type { DraftTask, Plan } from "@bqs/domain/projects";
-import { plannedTask } from "@bqs/domain/tasks";
+import { openingName, plannedTask } from "@bqs/domain/tasks";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActionButton, Row, Sheet } from "@/common/components";
@@ -24,11 +24,11 @@ export function PlanTaskSheet({ task, isNew, lines, onReplace, onClose }: Props)
     onReplace(
       lines
         .filter(({ id }) => !values.lineIds?.length || values.lineIds.includes(id))
-        .map(({ id, description }) => ({
+        .map((line) => ({
           ...task,
           ...values,
-          title: `${values.title}: ${description}`.slice(0, LIMITS.name),
-          lineIds: [id],
+          title: `${values.title}: ${openingName(line, lines)}`.slice(0, LIMITS.name),
+          lineIds: [line.id],
         })),
     ),
   );
@@ -52,7 +52,6 @@ export function PlanTaskSheet({ task, isNew, lines, onReplace, onClose }: Props)
     >
       <TextField control={control} name="title" label={t("projects.plan.taskTitle")} autoFocus={isNew} />
       <DateField control={control} name="dueDate" label={t("projects.plan.dueDate")} />
-      <CoveredLinesField control={control} lines={lines} />
       {lines.length > 1 && (
         <ActionButton
           kind="plain"
@@ -61,6 +60,7 @@ export function PlanTaskSheet({ task, isNew, lines, onReplace, onClose }: Props)
           onPress={split}
         />
       )}
+      <CoveredLinesField control={control} lines={lines} />
     </Sheet>
   );
 }

@@ -1,12 +1,13 @@
 import type { Day } from "@bqs/domain/common";
-import type { DraftTask, Plan } from "@bqs/domain/projects";
+import { movedUp, type DraftTask, type Plan } from "@bqs/domain/projects";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionButton, Col, Row } from "@/common/components";
+import { Col } from "@/common/components";
 import { useUser } from "@/common/services";
 import { PersonPicker } from "@/modules/tasks";
 import { PlanTaskCard } from "./PlanTaskCard";
 import { PlanTaskSheet } from "./PlanTaskSheet";
+import { TaskListActions } from "./TaskListActions";
 
 interface Props {
   tasks: DraftTask[];
@@ -22,10 +23,6 @@ export function PlanTasks({ tasks, lines, start, onChange }: Props): ReactElemen
   const [editing, setEditing] = useState<number>();
   const [reassigning, setReassigning] = useState<DraftTask[]>();
   const last = tasks.at(-1) ?? { assigneeId: user.id, assigneeName: user.name, dueDate: start };
-  const splice = (index: number, count: number, others: DraftTask[]): void =>
-    onChange([...tasks.slice(0, index), ...others, ...tasks.slice(index + count)]);
-  const moveUp = (index: number) => (): void =>
-    splice(index - 1, 2, tasks.slice(index - 1, index + 1).reverse());
 
   return (
     <Col gap="sm">
@@ -35,33 +32,22 @@ export function PlanTasks({ tasks, lines, start, onChange }: Props): ReactElemen
           task={task}
           onEdit={() => setEditing(index)}
           onReassign={() => setReassigning([task])}
-          onMoveUp={index > 0 ? moveUp(index) : undefined}
+          onMoveUp={index > 0 ? () => onChange(movedUp(tasks, index)) : undefined}
         />
       ))}
-      <Row>
-        <ActionButton
-          grow
-          kind="soft"
-          icon="add"
-          label={t("projects.addTask")}
-          onPress={() => setEditing(tasks.length)}
-        />
-        {tasks.length > 1 && (
-          <ActionButton
-            grow
-            kind="soft"
-            label={t("projects.plan.allToOne")}
-            onPress={() => setReassigning(tasks)}
-          />
-        )}
-      </Row>
+      <TaskListActions
+        onAdd={() => setEditing(tasks.length)}
+        others={[
+          tasks.length > 1 && { label: t("projects.plan.allToOne"), onPress: () => setReassigning(tasks) },
+        ]}
+      />
       {editing !== undefined && (
         <PlanTaskSheet
           task={tasks[editing] ?? { ...last, title: "", lineIds: null }}
           isNew={editing === tasks.length}
           lines={lines}
           onReplace={(others) => {
-            splice(editing, 1, others);
+            onChange([...tasks.slice(0, editing), ...others, ...tasks.slice(editing + 1)]);
             setEditing(undefined);
           }}
           onClose={() => setEditing(undefined)}
@@ -70,7 +56,9 @@ export function PlanTasks({ tasks, lines, start, onChange }: Props): ReactElemen
       {reassigning && (
         <PersonPicker
           day={reassigning[0]?.dueDate}
+          leaveUntil={reassigning.at(-1)?.dueDate}
           value={reassigning.length === 1 ? reassigning[0]?.assigneeId : undefined}
+          planned={tasks.map(({ assigneeId }) => assigneeId)}
           onPick={({ id, name }) =>
             onChange(
               tasks.map((task) =>

@@ -1,34 +1,39 @@
+import { dayIn } from "@bqs/domain/common";
 import type { Project } from "@bqs/domain/projects";
 import type { Quotation } from "@bqs/domain/quotations";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Card, Col, Icon, Ring, Row, Txt } from "@/common/components";
-import { useFormats } from "@/common/services";
+import { Card, Col, Icon, keepNumberWhole, Ring, Row, Txt } from "@/common/components";
+import { useBusiness, useFormats } from "@/common/services";
 import { projectTone, ProjectTags } from "./ProjectTags";
 
 export function ProjectRow({ project }: { project: Project }): ReactElement {
   const { t } = useTranslation();
-  const { moment } = useFormats();
+  const { day, time, today } = useFormats();
+  const { timeZone } = useBusiness();
   const { title, clientName, people, lastActivityAt, createdAt } = project;
   const who = [!title.includes(clientName) && clientName, people.join(", ")].filter(Boolean).join(" · ");
+  const updatedAt = lastActivityAt ?? createdAt;
+  const updatedOn = dayIn(updatedAt, timeZone);
   return (
-    <Card edge={projectTone(project)} onPress={() => router.push(`/projects/${project.id}`)}>
+    <Card dense edge={projectTone(project)} onPress={() => router.push(`/projects/${project.id}`)}>
       <Row gap="md">
-        <Col gap="hair" grow>
+        <Col grow style={{ gap: 0 }}>
           <Txt type="strong" numberOfLines={2}>
-            {title}
+            {keepNumberWhole(title)}
           </Txt>
-          <Txt type="small" numberOfLines={1}>
+          <Txt type="small" color="softInk" numberOfLines={1}>
             {who || t("projects.noTasks")}
-          </Txt>
-          <Txt type="small" color="softInk">
-            {t("projects.lastActivity", { moment: moment(lastActivityAt ?? createdAt) })}
           </Txt>
         </Col>
         <Ring percent={project.progress} />
       </Row>
-      <ProjectTags project={project} />
+      <ProjectTags project={project}>
+        <Txt type="caption" color="hint">
+          {t("projects.lastActivity", { moment: updatedOn === today() ? time(updatedAt) : day(updatedOn) })}
+        </Txt>
+      </ProjectTags>
     </Card>
   );
 }
@@ -37,7 +42,7 @@ export function ToPlanRow({ quotation }: { quotation: Quotation }): ReactElement
   const { t } = useTranslation();
   const { money } = useFormats();
   return (
-    <Card edge="violet" onPress={() => router.push(`/projects/new?quotationId=${quotation.id}`)}>
+    <Card dense edge="violet" onPress={() => router.push(`/projects/new?quotationId=${quotation.id}`)}>
       <Row gap="xs">
         <Col gap="hair" grow>
           <Txt type="strong" numberOfLines={2}>

@@ -29,7 +29,7 @@ export function ProjectStanding({ project }: { project: ProjectDetail }): ReactE
             {t("projects.settleHint")}
           </Txt>
           <ActionButton
-            label={t("projects.settle")}
+            label={t("stock.settle.title")}
             onPress={() => router.push(`/stock/settle?projectId=${id}`)}
           />
         </>

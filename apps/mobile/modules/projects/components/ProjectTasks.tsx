@@ -2,12 +2,14 @@ import type { ProjectDetail } from "@bqs/domain/projects";
 import type { Task } from "@bqs/domain/tasks";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionButton, Col, Empty, IconButton, Row, Txt } from "@/common/components";
+import { Col, Empty, IconButton, Txt } from "@/common/components";
 import { TaskRow, TaskSheet } from "@/modules/tasks";
 import { useArchivedTasks } from "../hooks/useProjects";
+import { OrderSheet } from "./OrderSheet";
 import { ShiftSheet } from "./ProjectSheets";
+import { TaskListActions } from "./TaskListActions";
 
-type OpenSheet = { kind: "task"; task?: Task } | { kind: "shift" };
+type OpenSheet = { kind: "task"; task?: Task } | { kind: "shift" | "order" };
 
 export function ProjectTasks({ project }: { project: ProjectDetail }): ReactElement {
   const { t } = useTranslation();
@@ -19,39 +21,36 @@ export function ProjectTasks({ project }: { project: ProjectDetail }): ReactElem
     <Col gap="sm">
       {project.tasks.length === 0 && <Empty icon="checkbox-outline" title={t("projects.noTasks")} />}
       {project.tasks.map((task) => (
-        <Row key={task.id} gap="hair">
-          <Col grow>
-            <TaskRow task={task} show="assignee" />
-          </Col>
-          {isEditable && (
-            <IconButton
-              icon="create-outline"
-              color="brand"
-              label={t("projects.editTask", { title: task.title })}
-              onPress={() => setSheet({ kind: "task", task })}
-            />
-          )}
-        </Row>
+        <TaskRow
+          key={task.id}
+          task={task}
+          show="assignee"
+          action={
+            isEditable && (
+              <IconButton
+                icon="create-outline"
+                color="brand"
+                label={t("projects.editTask", { title: task.title })}
+                onPress={() => setSheet({ kind: "task", task })}
+              />
+            )
+          }
+        />
       ))}
       {isEditable && (
-        <Row>
-          <ActionButton
-            grow
-            kind="soft"
-            icon="add"
-            label={t("projects.addTask")}
-            onPress={() => setSheet({ kind: "task" })}
-          />
-          {project.openTasks > 0 && (
-            <ActionButton
-              grow
-              kind="soft"
-              icon="calendar-outline"
-              label={t("projects.shift.open")}
-              onPress={() => setSheet({ kind: "shift" })}
-            />
-          )}
-        </Row>
+        <TaskListActions
+          onAdd={() => setSheet({ kind: "task" })}
+          others={[
+            project.openTasks > 0 && {
+              label: t("projects.shift.open"),
+              onPress: () => setSheet({ kind: "shift" }),
+            },
+            project.taskCount > 1 && {
+              label: t("projects.order.open"),
+              onPress: () => setSheet({ kind: "order" }),
+            },
+          ]}
+        />
       )}
       {archived.length > 0 && (
         <Txt type="capitals" color="softInk" role="heading">
@@ -63,6 +62,7 @@ export function ProjectTasks({ project }: { project: ProjectDetail }): ReactElem
       ))}
       {sheet?.kind === "task" && <TaskSheet projectId={project.id} task={sheet.task} onClose={close} />}
       {sheet?.kind === "shift" && <ShiftSheet project={project} onClose={close} />}
+      {sheet?.kind === "order" && <OrderSheet project={project} onClose={close} />}
     </Col>
   );
 }

@@ -8,7 +8,7 @@ export function Shortages({ materials }: { materials: readonly Material[] }): Re
   const { t } = useTranslation();
   const items = materials
     .filter(({ short }) => short > 0)
-    .map(({ name, short, unit }) => `${name} (${formatNumber(short)} ${unit})`)
+    .map(({ name, short, unit }) => `${name} (${formatNumber(short)}\u00a0${unit})`)
     .join(", ");
   return items ? <Notice text={t("projects.shortOf", { items })} /> : null;
 }

@@ -1,14 +1,16 @@
 import type { NewProject, Plan, ProjectChanges, ProjectDetail } from "@bqs/domain/projects";
 import type { Business, Step } from "@bqs/domain/settings";
-import type { Task, Workload } from "@bqs/domain/tasks";
+import type { PersonWorkload, Task } from "@bqs/domain/tasks";
 import type { UseQueryResult } from "@tanstack/react-query";
-import { api, useServerData, useServerList } from "@/common/services";
+import { api, useServerData, useServerList, type ServerList } from "@/common/services";
 
 export const projectService = {
   create: (project: NewProject): Promise<ProjectDetail> => api.post("/projects", project),
   change: (id: string, changes: ProjectChanges): Promise<ProjectDetail> =>
     api.patch(`/projects/${id}`, changes),
   shift: (id: string, days: number): Promise<ProjectDetail> => api.post(`/projects/${id}/shift`, { days }),
+  reorder: (id: string, taskIds: string[]): Promise<ProjectDetail> =>
+    api.put(`/projects/${id}/task-order`, { taskIds }),
   saveSteps: (steps: Step[]): Promise<Business> => api.patch("/settings", { steps }),
 };
 
@@ -20,4 +22,5 @@ export const usePlan = (quotationId: string): UseQueryResult<Plan> =>
 export const useArchivedTasks = (projectId: string): Task[] =>
   useServerList<Task>("/tasks", { projectId, archived: true }).items;
 
-export const usePeople = (): UseQueryResult<Workload> => useServerData("/workload");
+/** Short pages, since each person comes with their tasks. */
+export const usePeople = (): ServerList<PersonWorkload> => useServerList("/workload", { limit: 10 });

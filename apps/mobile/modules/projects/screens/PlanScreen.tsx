@@ -9,10 +9,12 @@ export function PlanScreen(): ReactElement {
   const { t } = useTranslation();
   const { quotationId } = useLocalSearchParams<{ quotationId: string }>();
   const query = usePlan(quotationId);
-  if (query.data && !query.data.projectId) return <PlanForm quotationId={quotationId} plan={query.data} />;
+  // A plan kept from an earlier visit has that day's dates and workload.
+  if (query.isFetchedAfterMount && query.data && !query.data.projectId)
+    return <PlanForm quotationId={quotationId} plan={query.data} />;
   return (
     <Page title={t("projects.plan.title")}>
-      <Loaded query={query}>
+      <Loaded fresh query={query}>
         {({ projectId }) => (
           <Empty
             icon="construct-outline"

@@ -15,9 +15,9 @@ const TABS = ["tasks", "details", "materials", "timeline"] as const;
 
 export function ProjectScreen(): ReactElement {
   const { t } = useTranslation();
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id, tab: askedFor } = useLocalSearchParams<{ id: string; tab?: string }>();
   const query = useProject(id);
-  const [tab, setTab] = useState<(typeof TABS)[number]>("tasks");
+  const [tab, setTab] = useState(TABS.find((known) => known === askedFor) ?? "tasks");
   const [editing, setEditing] = useState(false);
   return (
     <Page
@@ -45,7 +45,7 @@ export function ProjectScreen(): ReactElement {
             )}
             {tab === "details" && <ProjectFacts project={project} />}
             {tab === "materials" && <ProjectMaterials project={project} />}
-            {tab === "timeline" && <UpdateTimeline projectId={id} />}
+            {tab === "timeline" && <UpdateTimeline projectId={id} lines={project.lines} />}
             {editing && <DetailsSheet project={project} onClose={() => setEditing(false)} />}
           </>
         )}

@@ -28,21 +28,22 @@ export function StepsScreen(): ReactElement {
       <Txt color="softInk">{t("projects.steps.hint")}</Txt>
       {fields.map(({ id }, index) => (
         <Card key={id}>
-          <Row>
-            <Col style={{ flex: 3 }}>
+          <Row wrap style={{ alignItems: "flex-end" }}>
+            <Col grow style={{ minWidth: 112 }}>
               <TextField
                 control={control}
                 name={`steps.${index}.title`}
                 label={t("projects.steps.step", { number: index + 1 })}
               />
             </Col>
-            <NumberField
-              grow
-              control={control}
-              name={`steps.${index}.dueInDays`}
-              inputMode="numeric"
-              label={t("projects.steps.dueIn")}
-            />
+            <Col style={{ width: 72 }}>
+              <NumberField
+                control={control}
+                name={`steps.${index}.dueInDays`}
+                inputMode="numeric"
+                label={t("projects.steps.dueIn")}
+              />
+            </Col>
             <IconButton
               icon="trash-outline"
               color="danger"

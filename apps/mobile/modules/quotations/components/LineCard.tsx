@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { get, useFormState, useWatch } from "react-hook-form";
 import { ActionButton, ask, Card, Col, IconButton, Row, Tag, Txt } from "@/common/components";
 import { NumberField, TextField } from "@/common/forms";
+import { size } from "@/common/theme";
 import { typedLineTotal, typedSize, type PricedControl, type TypedLine } from "../services/typedLines";
 import { LineAmount, LineSummary } from "./LineSummary";
 import { OpeningSketch } from "./OpeningSketch";
@@ -65,7 +66,7 @@ export function LineCard({
     <Card edge={hasError ? "danger" : "brand"}>
       <Col role="group" aria-label={t("quotations.lines.numbered", { position })}>
         <Row gap="xs">
-          <Row grow>
+          <Row grow wrap style={{ rowGap: 0 }}>
             <Txt type="strong">{t("quotations.lines.numbered", { position })}</Txt>
             {line.itemId ? <Tag tone="blue" label={t("quotations.lines.fromStock")} /> : null}
           </Row>
@@ -103,21 +104,29 @@ export function LineCard({
         </Row>
         <Row top>
           <NumberField {...box} name={`${name}.qty`} label={t("quotations.lines.qty")} />
-          <NumberField {...box} name={`${name}.unitPrice`} label={t("quotations.lines.unitPrice")} />
-          <NumberField
-            {...box}
-            name={`${name}.discountPct`}
-            label={t("quotations.lines.discount")}
-            whenEmpty={0}
-          />
+          <Col style={{ flex: 1.5 }}>
+            <NumberField
+              control={control}
+              name={`${name}.unitPrice`}
+              label={t("quotations.lines.unitPrice")}
+            />
+          </Col>
         </Row>
-        <Row between>
-          <Row gap="md">
+        <Row wrap style={{ alignItems: "flex-end" }}>
+          <Col grow style={{ minWidth: 120 }}>
+            <NumberField
+              control={control}
+              name={`${name}.discountPct`}
+              label={t("quotations.lines.discount")}
+              whenEmpty={0}
+            />
+          </Col>
+          <Row style={{ flexGrow: 1, minWidth: "48%", minHeight: size.field, justifyContent: "flex-end" }}>
             <OpeningSketch {...typedSize(line)} />
             <LineAmount line={line} />
           </Row>
-          <ActionButton kind="soft" label={t("quotations.lines.done")} disabled={needsWork} onPress={fold} />
         </Row>
+        <ActionButton kind="soft" label={t("quotations.lines.done")} disabled={needsWork} onPress={fold} />
       </Col>
     </Card>
   );

@@ -1,7 +1,7 @@
 import type { Line } from "@bqs/domain/quotations";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Col, Row, Section, Txt } from "@/common/components";
+import { Col, Pair, Row, Section, Txt } from "@/common/components";
 import { useFormats } from "@/common/services";
 import { typedLineTotal, typedSize, type TypedLine } from "../services/typedLines";
 import { OpeningSketch } from "./OpeningSketch";
@@ -36,12 +36,12 @@ export function LineSummary({ line }: { line: TypedLine }): ReactElement {
             {t(`quotations.lines.${sizeKey}`, { width: width ?? 0, height: height ?? 0 })}
           </Txt>
         ) : null}
-        <Row between wrap>
+        <Pair>
           <Txt type="small" color="softInk">
             {pricing.filter(Boolean).join(" · ")}
           </Txt>
           <LineAmount line={line} />
-        </Row>
+        </Pair>
       </Col>
     </Row>
   );

@@ -1,7 +1,10 @@
-import { useState, type ReactElement } from "react";
+import { memo, useState, type ReactElement } from "react";
 import { useFieldArray, useFormState, useWatch, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { ActionButton, Col, Notice, Row, Txt } from "@/common/components";
+import { Pile } from "@/common/platform/Pile";
+import { space } from "@/common/theme";
 import { ItemPicker } from "@/modules/stock";
 import { typedTotals, type PricedControl, type PricedForm, type TypedLine } from "../services/typedLines";
 import { LineCard } from "./LineCard";
@@ -24,7 +27,7 @@ const BLANK: TypedLine = {
   discountPct: 0,
 };
 
-export function LinesEditor<Values extends Partial<PricedForm>, Output>(
+function EditableLines<Values extends Partial<PricedForm>, Output>(
   props: Props<Values, Output>,
 ): ReactElement {
   const { t } = useTranslation();
@@ -51,21 +54,24 @@ export function LinesEditor<Values extends Partial<PricedForm>, Output>(
           {t("quotations.lines.none")}
         </Txt>
       )}
-      {fields.map(({ key }, index) => (
-        <LineCard
-          key={key}
-          control={control}
-          index={index}
-          isCurrent={index === current}
-          onOpen={() => setCurrent(index)}
-          onDone={() => index === current && setCurrent(undefined)}
-          onCopy={({ id: _id, ...line }) => add(line, "widthMm")}
-          onRemove={() => {
-            setCurrent(undefined);
-            remove(index);
-          }}
-        />
-      ))}
+      <Pile>
+        {fields.map(({ key }, index) => (
+          <View key={key} style={index > 0 && { paddingTop: space.sm }}>
+            <LineCard
+              control={control}
+              index={index}
+              isCurrent={index === current}
+              onOpen={() => setCurrent(index)}
+              onDone={() => index === current && setCurrent(undefined)}
+              onCopy={({ id: _id, ...line }) => add(line, "widthMm")}
+              onRemove={() => {
+                setCurrent(undefined);
+                remove(index);
+              }}
+            />
+          </View>
+        ))}
+      </Pile>
       {problem ? <Notice tone="danger" text={problem} /> : null}
       <Row>
         <ActionButton
@@ -96,6 +102,9 @@ export function LinesEditor<Values extends Partial<PricedForm>, Output>(
     </Col>
   );
 }
+
+/** The lines follow the form themselves, so the screen around them can redraw without them. */
+export const LinesEditor = memo(EditableLines) as typeof EditableLines;
 
 export function LiveTotals<Values extends Partial<PricedForm>, Output>({
   control,

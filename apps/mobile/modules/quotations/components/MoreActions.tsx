@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActionButton, ask, Col, goBack } from "@/common/components";
 import { useMay, useUser, useWrite } from "@/common/services";
+import { offerToVoid } from "../services/offerToVoid";
 import { quotationService } from "../services/quotationService";
 import { standingOf } from "./StatusTags";
 
@@ -23,17 +24,9 @@ export function MoreActions({ quotation }: { quotation: Quotation }): ReactEleme
     done: t("quotations.deleted"),
     onSuccess: () => goBack("/quotations"),
   });
-  const withdraw = useWrite(() => quotationService.take(quotation, "withdraw"), { onSuccess: offerToVoid });
-
-  async function offerToVoid(): Promise<void> {
-    const question = {
-      title: t("quotations.voidTitle"),
-      message: t("quotations.voidMessage"),
-      yes: t("quotations.openInvoice"),
-      no: t("quotations.voidNo"),
-    };
-    if (invoiceId && (await ask(question))) router.push(`/invoices/${invoiceId}`);
-  }
+  const withdraw = useWrite(() => quotationService.take(quotation, "withdraw"), {
+    onSuccess: () => offerToVoid(invoiceId),
+  });
 
   async function askToDelete(): Promise<void> {
     if (await ask({ title: t("quotations.deleteTitle"), yes: t("common.delete"), danger: true }))

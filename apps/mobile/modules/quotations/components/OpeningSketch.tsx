@@ -1,4 +1,4 @@
-import { SKETCH_STROKE, sketchOpening } from "@bqs/domain/documents";
+import { SKETCH_STROKE, sketchOpening } from "@bqs/domain/quotations";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import Svg, { Rect } from "react-native-svg";

@@ -1,34 +1,34 @@
-import { isLocked, type Quotation } from "@bqs/domain/quotations";
+import { isLocked } from "@bqs/domain/quotations";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionButton, Notice, Row } from "@/common/components";
+import { ActionButton, Col, Notice, Row } from "@/common/components";
 import { DateField, FormProblem, NumberField } from "@/common/forms";
+import { isUnsent } from "@/common/services/drafts";
 import { ClientField } from "@/modules/clients";
-import { useQuotationForm } from "../hooks/useQuotationForm";
+import { useQuotationForm, type Opened } from "../hooks/useQuotationForm";
 import { DecisionButtons } from "./DecisionButtons";
+import { DiscardDraftButton, DraftNotice, useIsCopy } from "./DraftParts";
 import { LinesEditor, LiveTotals } from "./LinesEditor";
 import { LockedQuotation } from "./LockedQuotation";
 import { MoreActions } from "./MoreActions";
 import { QuotationPage } from "./QuotationPage";
 
-export function QuotationEditor({
-  stored,
-  clientId,
-}: {
-  stored?: Quotation;
-  clientId?: string;
-}): ReactElement {
+export function QuotationEditor(opened: Opened): ReactElement {
   const { t } = useTranslation();
-  const { form, latest, busyWith, isOvertaken, save, share, takeTheirs, keepMine } = useQuotationForm(
-    stored,
-    clientId,
-  );
+  const { form, stored, draft, busyWith, isOvertaken, save, share, takeTheirs, keepMine } =
+    useQuotationForm(opened);
   const { control, formState } = form;
-  const locked = latest !== undefined && isLocked(latest.status);
+  const isCopy = useIsCopy(stored?.id) && stored?.status === "draft";
+  const unsent = draft && isUnsent(draft) ? draft : undefined;
+  const locked = stored !== undefined && isLocked(stored.status) && !unsent;
   // Unsaved typing stays on screen even when someone else locks the quotation.
-  if (locked && !formState.isDirty) return <LockedQuotation quotation={latest} />;
+  if (locked && !formState.isDirty) return <LockedQuotation quotation={stored} />;
 
-  const untouched = formState.isDirty ? undefined : latest;
+  const untouched = formState.isDirty || unsent ? undefined : stored;
+  const needsSaving =
+    formState.isDirty || busyWith === "save" || (unsent ? unsent.refusal !== undefined : !stored);
+  // A save that is on its way says so on its button.
+  const waiting = busyWith ? undefined : unsent;
   const awaitsAnswer = untouched?.status === "sent";
   const footer = (
     <>
@@ -51,8 +51,8 @@ export function QuotationEditor({
       )}
       <FormProblem control={control} />
       <LiveTotals control={control} />
-      <Row>
-        {!untouched && (
+      <Row wrap>
+        {needsSaving && (
           <ActionButton grow kind="soft" label={t("common.save")} busy={busyWith === "save"} onPress={save} />
         )}
         <ActionButton
@@ -68,15 +68,22 @@ export function QuotationEditor({
     </>
   );
   return (
-    <QuotationPage quotation={latest} footer={footer}>
-      {latest?.changedSinceShared && <Notice text={t("quotations.changedSinceShared")} />}
+    <QuotationPage quotation={stored} unsent={waiting} footer={footer}>
+      <DraftNotice draft={waiting} />
+      {isCopy && <Notice text={t("quotations.drafts.copy")} />}
+      {stored?.changedSinceShared && <Notice text={t("quotations.changedSinceShared")} />}
       <ClientField control={control} name="clientId" />
       <LinesEditor control={control} />
-      <Row top>
-        <NumberField grow control={control} name="taxPct" label={t("quotations.taxPct")} whenEmpty={0} />
-        <DateField grow control={control} name="validUntil" label={t("quotations.validUntil")} />
+      <Row top wrap>
+        <Col grow style={{ minWidth: 76 }}>
+          <NumberField control={control} name="taxPct" label={t("quotations.taxPct")} whenEmpty={0} />
+        </Col>
+        <Col style={{ flex: 2, minWidth: 192 }}>
+          <DateField control={control} name="validUntil" label={t("quotations.validUntil")} />
+        </Col>
       </Row>
       {untouched && <MoreActions quotation={untouched} />}
+      {waiting && !formState.isDirty && <DiscardDraftButton draft={waiting} />}
     </QuotationPage>
   );
 }

@@ -24,7 +24,7 @@ export function StatusTags({ quotation }: { quotation: Quotation }): ReactElemen
   const standing = standingOf(quotation);
   const isExpired = !isLocked(quotation.status) && quotation.validUntil < today();
   return (
-    <Row gap="xs">
+    <Row gap="xs" wrap style={{ maxWidth: "100%" }}>
       {quotation.archived && <Tag label={t("common.archived")} />}
       {isExpired && <Tag tone="warning" label={t("quotations.expired")} />}
       {standing === "confirmed" && !quotation.projectId && (

@@ -1,7 +1,7 @@
 import type { Totals } from "@bqs/domain/quotations";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Col, Row, Txt } from "@/common/components";
+import { Col, Pair, Txt } from "@/common/components";
 import { useFormats } from "@/common/services";
 
 export type TaxedTotals = Totals & { taxPct: number };
@@ -10,14 +10,14 @@ export function TotalRows({ subtotal, taxPct, taxTotal, total }: TaxedTotals): R
   const { t } = useTranslation();
   const { money, number } = useFormats();
   const row = (label: string, amount: number, type: "small" | "subheading"): ReactElement => (
-    <Row between>
+    <Pair least={80}>
       <Txt type={type} color={type === "small" ? "softInk" : "ink"}>
         {label}
       </Txt>
       <Txt type={type} figure>
         {money(amount)}
       </Txt>
-    </Row>
+    </Pair>
   );
   return (
     <Col gap="hair">

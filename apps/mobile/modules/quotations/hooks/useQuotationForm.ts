@@ -1,25 +1,39 @@
+import type { Client } from "@bqs/domain/clients";
 import { addDays } from "@bqs/domain/common";
-import {
-  isLocked,
-  quotationInput,
-  VALID_FOR_DAYS,
-  type Quotation,
-  type QuotationInput,
-} from "@bqs/domain/quotations";
+import { quotationInput, VALID_FOR_DAYS, type Quotation, type QuotationInput } from "@bqs/domain/quotations";
 import { router } from "expo-router";
 import { useCallback, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { showToast } from "@/common/components";
 import { useLeaveGuard, useSchemaForm, type SchemaForm } from "@/common/forms";
-import { refreshAll, useBusiness, useFormats } from "@/common/services";
+import { knownRow, refreshAll, useBusiness, useFormats } from "@/common/services";
+import {
+  draftAt,
+  isUnsent,
+  saveDraft,
+  uploadDrafts,
+  useDrafts,
+  type Draft,
+  type Origin,
+} from "@/common/services/drafts";
 import { quotationService, shareQuotation } from "../services/quotationService";
+import { useQuotation } from "./useQuotation";
 
 type Work = "save" | "share";
 
+/** What the editor opens on. A new quotation has at most a client. */
+export interface Opened {
+  stored?: Quotation;
+  draft?: Draft;
+  clientId?: string;
+}
+
 interface QuotationForm {
   form: SchemaForm<QuotationInput, QuotationInput>;
-  /** The newest version known: just after a save, the server's last answer to a read is older. */
-  latest: Quotation | undefined;
+  /** What the server last said. */
+  stored: Quotation | undefined;
+  /** What this phone last saved. */
+  draft: Draft | undefined;
   busyWith: Work | undefined;
   /** Someone else has stored a newer version than the one being typed over. */
   isOvertaken: boolean;
@@ -33,28 +47,50 @@ function valuesOf({ clientId, lines, taxPct, validUntil }: Quotation): Quotation
   return { clientId, taxPct, validUntil, lines: lines.map(({ lineTotal: _total, ...line }) => line) };
 }
 
-/** `stored` is what the server last said, and is absent for a new quotation. */
-export function useQuotationForm(stored: Quotation | undefined, clientId = ""): QuotationForm {
+/** The form changes its values in place. */
+const copyOf = (values: QuotationInput): QuotationInput => ({
+  ...values,
+  lines: values.lines.map((line) => ({ ...line })),
+});
+
+const originIn = ({ id, version }: Quotation): Origin => ({ base: { id, version } });
+const originAt = ({ id, head, base }: Draft): Origin => ({ draft: { id, head }, base });
+
+/** Every save goes to the phone's disk first and to the server from there, online too. */
+export function useQuotationForm(opened: Opened): QuotationForm {
   const { t } = useTranslation();
   const business = useBusiness();
   const { today } = useFormats();
+  const unsent = opened.draft?.unsent.at(-1);
   const form = useSchemaForm(
     quotationInput,
-    stored
-      ? valuesOf(stored)
-      : { clientId, lines: [], taxPct: business.defaultTaxPct, validUntil: addDays(today(), VALID_FOR_DAYS) },
+    unsent?.input ??
+      (opened.stored
+        ? valuesOf(opened.stored)
+        : {
+            clientId: opened.clientId ?? "",
+            lines: [],
+            taxPct: business.defaultTaxPct,
+            validUntil: addDays(today(), VALID_FOR_DAYS),
+          }),
   );
   const { reset, formState } = form;
   const { isDirty } = formState;
   const release = useLeaveGuard(isDirty);
-  // The version that the form was filled from, which an edit must name.
-  const [base, setBase] = useState(stored);
+  const [origin, setOrigin] = useState<Origin>(() =>
+    opened.draft && unsent ? originAt(opened.draft) : opened.stored ? originIn(opened.stored) : {},
+  );
   const [busyWith, setBusyWith] = useState<Work>();
-  const isBehind = stored !== undefined && base !== undefined && stored.version > base.version && !busyWith;
+
+  const draft = useDrafts(({ drafts }) => draftAt(origin, drafts));
+  const base = draft?.base ?? origin.base;
+  const stored = useQuotation(base?.id).data;
+  const isBehind =
+    !!stored && !!base && stored.version > base.version && !busyWith && !(draft && isUnsent(draft));
 
   const fillFrom = useCallback(
     (quotation: Quotation): void => {
-      setBase(quotation);
+      setOrigin(originIn(quotation));
       reset(valuesOf(quotation));
     },
     [reset],
@@ -63,34 +99,48 @@ export function useQuotationForm(stored: Quotation | undefined, clientId = ""): 
     if (isBehind && !isDirty) fillFrom(stored);
   }, [isBehind, isDirty, stored, fillFrom]);
 
-  async function store(values: QuotationInput): Promise<Quotation> {
-    if (base && !isDirty) return base;
-    const isEditable = base && !isLocked((stored ?? base).status);
-    const saved = await (isEditable ? quotationService.edit(base, values) : quotationService.add(values));
-    fillFrom(saved);
-    return saved;
+  /** `typed` becomes the saved state and the fields are left alone, so typing can go on meanwhile. */
+  async function store(input: QuotationInput, typed: QuotationInput): Promise<Draft> {
+    const clientName =
+      knownRow<Client>("/clients", input.clientId)?.name ??
+      (stored?.clientId === input.clientId ? stored.clientName : t("quotations.one"));
+    const saved = await saveDraft(origin, { input, clientName });
+    setOrigin(originAt(saved));
+    form.resetDefaultValues(typed);
+    await uploadDrafts();
+    return draftAt(originAt(saved)) ?? saved;
   }
 
-  async function sendAndShare(quotation: Quotation): Promise<void> {
+  async function sendAndShare(id: string): Promise<void> {
     // Sending comes first, because it gives the number that the PDF carries.
-    const sent = await quotationService.take(quotation, "send");
+    const sent = await quotationService.take({ id }, "send");
     void refreshAll();
     await shareQuotation(sent, business);
   }
 
-  async function perform(work: Work, values: QuotationInput): Promise<void> {
-    if (work === "share" && values.lines.length === 0) {
+  async function perform(work: Work, input: QuotationInput): Promise<void> {
+    if (work === "share" && input.lines.length === 0) {
       return form.setError("lines", { message: t("quotations.lines.needed") });
     }
+    const typed = copyOf(form.getValues());
     setBusyWith(work);
     try {
-      const saved = await store(values);
-      if (work === "save") showToast(t("common.saved"));
+      const isAtServer = base && !isDirty && !(draft && isUnsent(draft));
+      const saved = isAtServer ? undefined : await store(input, typed);
+      const id = saved ? (isUnsent(saved) ? undefined : saved.base?.id) : base?.id;
+      if (saved?.refusal) showToast(saved.refusal, "danger");
+      else if (!id) showToast(t(work === "save" ? "common.savedHere" : "quotations.drafts.shareNeedsServer"));
+      // A copy has announced itself, and is to be looked at before it goes to the client.
+      else if (saved?.isCopy) return;
+      else if (work === "save") showToast(t("common.saved"));
       // The quotation is stored by now, so a failure here is no fault of the form.
-      else await sendAndShare(saved).catch((error: Error) => showToast(error.message, "danger"));
-      if (saved.id === stored?.id) return;
-      release();
-      router.replace(`/quotations/${saved.id}`);
+      else await sendAndShare(id).catch((error: Error) => showToast(error.message, "danger"));
+
+      const isNewAddress = !opened.stored && !opened.draft;
+      if (saved && isNewAddress && JSON.stringify(typed) === JSON.stringify(form.getValues())) {
+        release();
+        router.replace(`/quotations/${id ?? saved.id}`);
+      }
     } finally {
       setBusyWith(undefined);
     }
@@ -98,12 +148,13 @@ export function useQuotationForm(stored: Quotation | undefined, clientId = ""): 
 
   return {
     form,
-    latest: stored?.id === base?.id && stored && base && base.version > stored.version ? base : stored,
+    stored,
+    draft,
     busyWith,
     isOvertaken: isBehind && isDirty,
     save: form.submit((values) => perform("save", values)),
     share: form.submit((values) => perform("share", values)),
     takeTheirs: () => stored && fillFrom(stored),
-    keepMine: () => setBase(stored),
+    keepMine: () => stored && setOrigin(originIn(stored)),
   };
 }

@@ -9,7 +9,9 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Chips, ListPage, type Choice } from "@/common/components";
 import { useServerList } from "@/common/services";
+import { DraftRow } from "../components/DraftParts";
 import { QuotationRow } from "../components/QuotationRow";
+import { useWithDrafts } from "../hooks/useWithDrafts";
 
 type Filter = "all" | QuotationStatus | "archived";
 
@@ -20,6 +22,7 @@ export function QuotationsScreen(): ReactElement {
   const archived = filter === "archived";
   const status = archived || filter === "all" ? undefined : filter;
   const list = useServerList<Quotation, QuotationPage>("/quotations", { q, status, archived });
+  const items = useWithDrafts(list.items, q, filter === "all" || filter === "draft");
   // Under "Archived" the server counts archived quotations, which the other chips do not show.
   const counts = archived ? undefined : list.first?.counts;
   const options: Choice<Filter>[] = [
@@ -35,10 +38,12 @@ export function QuotationsScreen(): ReactElement {
   return (
     <ListPage
       title={t("quotations.title")}
-      list={list}
+      list={{ ...list, items }}
       search={{ placeholder: t("quotations.search"), onChange: setQ }}
       filters={<Chips options={options} value={filter} onChange={setFilter} />}
-      renderItem={(quotation) => <QuotationRow quotation={quotation} />}
+      renderItem={({ draft, quotation }) =>
+        draft ? <DraftRow draft={draft} number={quotation?.number} /> : <QuotationRow quotation={quotation} />
+      }
       empty={
         q || filter !== "all"
           ? { icon: "search-outline", title: t("common.noMatches") }

@@ -1,5 +1,5 @@
 import { dayIn } from "@bqs/domain/common";
-import { PENDING_NUMBER, type Quotation, type QuotationInput } from "@bqs/domain/quotations";
+import { PENDING_NUMBER, type Quotation } from "@bqs/domain/quotations";
 import type { Business } from "@bqs/domain/settings";
 import { api } from "@/common/services";
 import { shareDocument } from "./shareDocument";
@@ -7,10 +7,8 @@ import { shareDocument } from "./shareDocument";
 type Step = "send" | "confirm" | "reject" | "withdraw" | "duplicate";
 
 export const quotationService = {
-  add: (input: QuotationInput): Promise<Quotation> => api.post("/quotations", input),
-  edit: ({ id, version }: Quotation, input: QuotationInput): Promise<Quotation> =>
-    api.patch(`/quotations/${id}`, { ...input, version }),
-  take: ({ id }: Quotation, step: Step): Promise<Quotation> => api.post(`/quotations/${id}/${step}`),
+  take: ({ id }: Pick<Quotation, "id">, step: Step): Promise<Quotation> =>
+    api.post(`/quotations/${id}/${step}`),
   setArchived: ({ id }: Quotation, archived: boolean): Promise<Quotation> =>
     api.patch(`/quotations/${id}`, { archived }),
   remove: ({ id }: Quotation): Promise<void> => api.delete(`/quotations/${id}`),

@@ -1,8 +1,6 @@
 import type { Client } from "@bqs/domain/clients";
-import { documentFileName, documentHtml, type PrintedDocument } from "@bqs/domain/documents";
-import { getLocales } from "expo-localization";
+import type { PrintedDocument } from "@bqs/domain/documents";
 import { t } from "i18next";
-import { sharePdf } from "@/common/platform/sharePdf";
 import { api } from "@/common/services";
 
 /** Shares a quotation or an invoice as a PDF, with the client's details as they are now. */
@@ -10,8 +8,11 @@ export async function shareDocument(
   document: Omit<PrintedDocument, "client"> & { clientId: string },
 ): Promise<void> {
   const client = await api.get<Client>(`/clients/${document.clientId}`);
-  const html = documentHtml({ ...document, client }, getLocales()[0].languageTag);
-  await sharePdf(html, documentFileName(document)).catch((cause: unknown) => {
+  try {
+    // Loaded on use, to keep the template out of the web app's first load.
+    const { printDocument } = await import("./printDocument");
+    await printDocument({ ...document, client });
+  } catch (cause) {
     throw new Error(t("quotations.pdfFailed"), { cause });
-  });
+  }
 }

@@ -1,5 +1,5 @@
 /** Lines as they stand in a form, where any value can be missing or wrong. */
-import { field } from "@bqs/domain/common";
+import { field, LIMITS, Money } from "@bqs/domain/common";
 import { documentTotals, lineInput, lineTotal, type LineInput, type Totals } from "@bqs/domain/quotations";
 import type { Control } from "react-hook-form";
 
@@ -14,9 +14,17 @@ const pricing = lineInput.pick({ qty: true, unitPrice: true, discountPct: true }
 const sizing = lineInput.pick({ widthMm: true, heightMm: true });
 const taxRate = field.percent("Tax");
 
+/** Every keystroke adds up all the lines again, so each price is worked out only once. */
+const knownTotals = new Map<string, number | undefined>();
+
 export function typedLineTotal(line: TypedLine): number | undefined {
-  const { data } = pricing.safeParse(line);
-  return data && lineTotal(data);
+  const key = `${line.qty} ${line.unitPrice} ${line.discountPct}`;
+  if (!knownTotals.has(key)) {
+    if (knownTotals.size > 4 * LIMITS.lines) knownTotals.clear();
+    const { data } = pricing.safeParse(line);
+    knownTotals.set(key, data && lineTotal(data));
+  }
+  return knownTotals.get(key);
 }
 
 export function typedSize(line: TypedLine): Pick<LineInput, "widthMm" | "heightMm"> {
@@ -29,6 +37,6 @@ export function typedTotals(
   typedTax: number | undefined,
 ): Totals & { taxPct: number } {
   const taxPct = taxRate.safeParse(typedTax).data ?? 0;
-  const priced = lines.flatMap((line) => pricing.safeParse(line).data ?? []);
-  return { ...documentTotals(priced, taxPct), taxPct };
+  const subtotal = Money.sum(lines.map((line) => typedLineTotal(line) ?? 0));
+  return { ...documentTotals([{ qty: 1, unitPrice: subtotal }], taxPct), taxPct };
 }

@@ -2,7 +2,7 @@ import type { MonthSales } from "@bqs/domain/reports";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { BarChart } from "react-native-gifted-charts";
-import { Col, Row, Txt } from "@/common/components";
+import { Col, Pair, Txt } from "@/common/components";
 import { useFormats } from "@/common/services";
 import { radius, size, TYPE, useColors } from "@/common/theme";
 
@@ -53,14 +53,14 @@ export function SalesChart({ months }: { months: MonthSales[] }): ReactElement {
       {months
         .filter(({ count }) => count > 0)
         .map(({ month, total }) => (
-          <Row key={month} between>
+          <Pair key={month}>
             <Txt type="small" color="softInk">
               {day(`${month}-01`, "MMMM yyyy")}
             </Txt>
             <Txt type="label" figure>
               {money(total)}
             </Txt>
-          </Row>
+          </Pair>
         ))}
     </Col>
   );

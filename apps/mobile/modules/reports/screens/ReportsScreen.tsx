@@ -2,7 +2,7 @@ import { addMonths, monthOf } from "@bqs/domain/common";
 import type { SalesReport } from "@bqs/domain/reports";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Card, Chips, Col, Loaded, Page, Row, Section, Txt } from "@/common/components";
+import { Card, Chips, Col, Loaded, Page, Pair, Section, Txt } from "@/common/components";
 import { useFormats, useServerData } from "@/common/services";
 import { SalesChart } from "../components/SalesChart";
 
@@ -28,12 +28,12 @@ export function ReportsScreen(): ReactElement {
 function Figure({ label, value, hint }: { label: string; value: string; hint: string }): ReactElement {
   return (
     <Col gap="hair">
-      <Row between top>
+      <Pair>
         <Txt type="strong">{label}</Txt>
         <Txt type="subheading" figure>
           {value}
         </Txt>
-      </Row>
+      </Pair>
       <Txt type="small" color="softInk">
         {hint}
       </Txt>
@@ -77,8 +77,8 @@ function Figures({ report }: { report: SalesReport }): ReactElement {
           {t(topItems.length > 0 ? "reports.topItemsHint" : "reports.noSales")}
         </Txt>
         {topItems.map(({ itemId, name, qty, total }) => (
-          <Row key={itemId ?? name} between top>
-            <Col gap="hair" grow>
+          <Pair key={itemId ?? name} least={140}>
+            <Col gap="hair">
               <Txt numberOfLines={2}>{name}</Txt>
               <Txt type="small" color="softInk">
                 {t("reports.sold", { qty: number(qty) })}
@@ -87,7 +87,7 @@ function Figures({ report }: { report: SalesReport }): ReactElement {
             <Txt type="strong" figure>
               {money(total)}
             </Txt>
-          </Row>
+          </Pair>
         ))}
       </Section>
     </>

@@ -1,6 +1,6 @@
 import { addDays } from "@bqs/domain/common";
 import type { ReactElement } from "react";
-import { Chip, Row } from "@/common/components";
+import { Chip, Row, toggled } from "@/common/components";
 import { formatDay } from "@/common/services";
 
 const A_SUNDAY = "2023-12-31";
@@ -22,9 +22,7 @@ export function DaysOffPicker({ value, onChange }: Props): ReactElement {
           role="checkbox"
           label={weekdayName(day)}
           selected={value.includes(day)}
-          onPress={() =>
-            onChange(value.includes(day) ? value.filter((other) => other !== day) : [...value, day])
-          }
+          onPress={() => onChange(toggled(value, day))}
         />
       ))}
     </Row>

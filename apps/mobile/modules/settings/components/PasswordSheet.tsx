@@ -2,9 +2,9 @@ import { passwordChange } from "@bqs/domain/accounts";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActionButton, Sheet, showToast } from "@/common/components";
-import { FormProblem, TextField, useSchemaForm } from "@/common/forms";
+import { FormProblem, useSchemaForm } from "@/common/forms";
 import { api } from "@/common/services";
-import { usePasswordInput } from "@/modules/accounts";
+import { PasswordField } from "@/modules/accounts";
 
 export function PasswordSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();
@@ -23,20 +23,19 @@ export function PasswordSheet({ onClose }: { onClose(): void }): ReactElement {
       onClose={onClose}
       footer={<ActionButton label={t("common.save")} busy={formState.isSubmitting} onPress={save} />}
     >
-      <TextField
+      <PasswordField
         control={control}
         name="currentPassword"
         label={t("settings.currentPassword")}
         autoComplete="current-password"
-        {...usePasswordInput()}
       />
-      <TextField
+      <PasswordField
         control={control}
         name="newPassword"
         label={t("settings.newPassword")}
         hint={t("settings.newPasswordHint")}
         autoComplete="new-password"
-        {...usePasswordInput()}
+        onSubmitEditing={save}
       />
       <FormProblem control={control} />
     </Sheet>

@@ -1,5 +1,4 @@
 import { settingsInput } from "@bqs/domain/settings";
-import { getCalendars } from "expo-localization";
 import type { ReactElement } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -15,17 +14,21 @@ import {
 } from "@/common/forms";
 import { api, useBusiness } from "@/common/services";
 import { DaysOffPicker } from "../components/DaysOffPicker";
+import { TimeZoneField } from "../components/TimeZoneField";
 
 const businessForm = settingsInput.omit({ steps: true });
 
 export function BusinessScreen(): ReactElement {
   const { t } = useTranslation();
-  const { control, submit, formState, watch, setValue } = useSchemaForm(businessForm, useBusiness());
+  const { control, submit, formState } = useSchemaForm(businessForm, useBusiness());
   const daysOff = useController({ control, name: "daysOff" });
+  const timeZone = useController({ control, name: "timeZone" });
+  const { dirtyFields } = formState;
   const release = useLeaveGuard(formState.isDirty);
-  const phoneZone = getCalendars()[0].timeZone;
-  const save = submit(async (changes) => {
-    await api.patch("/settings", changes);
+  const save = submit(async (values) => {
+    // The form may have started from settings kept on the phone, which must not undo newer ones.
+    const edited = Object.entries(values).filter(([name]) => name in dirtyFields);
+    await api.patch("/settings", Object.fromEntries(edited));
     showToast(t("common.saved"));
     release();
     goBack("/settings");
@@ -81,21 +84,11 @@ export function BusinessScreen(): ReactElement {
         >
           <DaysOffPicker value={daysOff.field.value} onChange={daysOff.field.onChange} />
         </FieldFrame>
-        <TextField
-          control={control}
-          name="timeZone"
-          label={t("settings.timeZone")}
-          autoCapitalize="none"
-          autoCorrect={false}
+        <TimeZoneField
+          value={timeZone.field.value}
+          onChange={timeZone.field.onChange}
+          error={timeZone.fieldState.error?.message}
         />
-        {phoneZone && phoneZone !== watch("timeZone") ? (
-          <ActionButton
-            kind="soft"
-            icon="phone-portrait-outline"
-            label={t("settings.usePhoneZone", { zone: phoneZone })}
-            onPress={() => setValue("timeZone", phoneZone, { shouldDirty: true, shouldValidate: true })}
-          />
-        ) : null}
       </Section>
     </Page>
   );

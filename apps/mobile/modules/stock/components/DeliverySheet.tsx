@@ -3,13 +3,14 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActionButton, Notice, Sheet, Txt } from "@/common/components";
 import { NumberBox } from "@/common/forms";
-import { api, formatNumber, useWrite } from "@/common/services";
+import { formatNumber, useWrite } from "@/common/services";
 import { useQuantities } from "../hooks/useQuantities";
+import { queueDelivery } from "../services/queuedMoves";
 
 export function DeliverySheet({ items, onClose }: { items: StockItem[]; onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const { moves, boxFor, setAll } = useQuantities(items.map(({ id }) => ({ itemId: id, qty: null })));
-  const receive = useWrite(() => api.post("/stock-moves/delivery", { moves }), {
+  const receive = useWrite(() => queueDelivery(items, moves ?? []), {
     done: t("stock.buying.received"),
     onSuccess: onClose,
   });

@@ -2,15 +2,15 @@ import type { StockItemDetail } from "@bqs/domain/stock";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Col, Icon, Notice, Row, Section, Touchable, Txt } from "@/common/components";
+import { Col, Icon, keepNumberWhole, Notice, Pair, Row, Section, Touchable, Txt } from "@/common/components";
 import { useFormats } from "@/common/services";
-import { size, type ColorName } from "@/common/theme";
+import type { ColorName } from "@/common/theme";
 import { LevelTags, ShortTag } from "./LevelTags";
 import { StockGauge } from "./StockGauge";
 
 function Figure({ label, value, color }: { label: string; value: string; color?: ColorName }): ReactElement {
   return (
-    <Col gap="hair" style={{ flexGrow: 1 }}>
+    <Col gap="hair" style={{ flexGrow: 1, maxWidth: "100%" }}>
       <Txt type="capitals" color="softInk">
         {label}
       </Txt>
@@ -28,7 +28,7 @@ export function ItemLevels({ item }: { item: StockItemDetail }): ReactElement {
   return (
     <>
       <Section>
-        <Row wrap>
+        <Row wrap gap="lg">
           <Figure
             label={t("stock.onHand")}
             value={t("stock.amount", amount(item.qty))}
@@ -42,12 +42,12 @@ export function ItemLevels({ item }: { item: StockItemDetail }): ReactElement {
           />
         </Row>
         <StockGauge item={item} />
-        <Row gap="xs">
-          <Txt type="small" color="softInk" style={{ flex: 1 }}>
+        <Pair>
+          <Txt type="small" color="softInk">
             {t("stock.reorderAt", amount(item.reorderLevel))}
           </Txt>
           <LevelTags item={item} />
-        </Row>
+        </Pair>
         {item.toBuy > 0 && !item.archived && <Notice text={t("stock.buyAdvice", amount(item.toBuy))} />}
         <Txt type="small" color="softInk">
           {t("stock.fields.cost")} {price(item.cost)} · {t("stock.fields.price")} {price(item.price)}
@@ -56,15 +56,21 @@ export function ItemLevels({ item }: { item: StockItemDetail }): ReactElement {
       {item.reservations.length > 0 && (
         <Section title={t("stock.heldBy")}>
           {item.reservations.map(({ projectId, title, remaining, short }) => (
-            <Touchable key={projectId} onPress={() => router.push(`/projects/${projectId}`)}>
-              <Row style={{ minHeight: size.target }}>
-                <Txt style={{ flex: 1 }}>{title}</Txt>
-                <ShortTag qty={short} />
-                <Txt type="strong" figure>
-                  {number(remaining)}
-                </Txt>
-                <Icon name="chevron-forward" size={18} />
-              </Row>
+            <Touchable
+              key={projectId}
+              onPress={() => router.push(`/projects/${projectId}`)}
+              style={{ justifyContent: "center" }}
+            >
+              <Pair least={180}>
+                <Txt numberOfLines={2}>{keepNumberWhole(title)}</Txt>
+                <Row>
+                  <ShortTag qty={short} />
+                  <Txt type="strong" figure>
+                    {number(remaining)}
+                  </Txt>
+                  <Icon name="chevron-forward" size={18} />
+                </Row>
+              </Pair>
             </Touchable>
           ))}
         </Section>

@@ -1,9 +1,8 @@
 import type { OfferedItem } from "@bqs/domain/stock";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Col, Empty, NotLoaded, Row, SearchBox, Sheet, Touchable, Txt } from "@/common/components";
+import { Col, Empty, NotLoaded, Pair, SearchBox, Sheet, ShowMore, Touchable, Txt } from "@/common/components";
 import { useFormats, useServerList } from "@/common/services";
-import { size } from "@/common/theme";
 
 interface Props {
   /** The caller unmounts the sheet, here as in `onClose`. */
@@ -25,23 +24,22 @@ export function ItemPicker({ onPick, onClose }: Props): ReactElement {
       )}
       {list.items.map((item) => (
         <Touchable key={item.id} onPress={() => onPick(item)}>
-          <Row between style={{ minHeight: size.field }}>
-            <Col gap="hair" grow>
+          <Pair least={140}>
+            <Col gap="hair">
               <Txt type="strong">{item.name}</Txt>
               <Txt type="small" color={item.free > 0 ? "softInk" : "danger"}>
                 {t(`stock.categories.${item.category}`)} ·{" "}
-                {t("stock.amountFree", { qty: number(item.free), unit: item.unit })}
+                {t(item.free < 0 ? "stock.amountShort" : "stock.amountFree", {
+                  qty: number(Math.abs(item.free)),
+                  unit: item.unit,
+                })}
               </Txt>
             </Col>
             {item.price > 0 && <Txt figure>{price(item.price)}</Txt>}
-          </Row>
+          </Pair>
         </Touchable>
       ))}
-      {list.first?.nextCursor ? (
-        <Txt type="small" color="softInk" center>
-          {t("stock.searchForMore")}
-        </Txt>
-      ) : null}
+      <ShowMore list={list} />
     </Sheet>
   );
 }

@@ -1,18 +1,29 @@
 import { Quantity } from "@bqs/domain/common";
-import { isLow, newStockMove, quantityAfter, type MoveType, type StockItemDetail } from "@bqs/domain/stock";
+import {
+  isLow,
+  newStockMove,
+  quantityAfter,
+  type Material,
+  type MoveType,
+  type StockItemDetail,
+} from "@bqs/domain/stock";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { ActionButton, Loaded, Notice, Sheet, showToast, Txt } from "@/common/components";
 import { ChoiceField, FormProblem, NumberField, TextField, useSchemaForm } from "@/common/forms";
-import { api, formatNumber } from "@/common/services";
+import { formatNumber } from "@/common/services";
+import { useConnection } from "@/common/services/connection";
 import { useItem } from "../hooks/useItem";
 import { useSeenQuantity } from "../hooks/useSeenQuantity";
+import { queueMove } from "../services/queuedMoves";
 
 interface Props {
   type: MoveType;
   /** Makes it an issue to this project, or a return from it. */
   projectId?: string;
+  /** What that project has planned and been issued of the item. */
+  material?: Material;
   suggestedQty?: number;
   onClose(): void;
 }
@@ -30,15 +41,17 @@ function MoveForm({
   item,
   type,
   projectId,
+  material,
   suggestedQty,
   onClose,
 }: Props & { item: StockItemDetail }): ReactElement {
   const { t } = useTranslation();
+  const { isOffline } = useConnection();
   const withSeenQuantity = useSeenQuantity(item.qty);
   const { control, submit, formState } = useSchemaForm(newStockMove, {
     itemId: item.id,
     type,
-    qty: suggestedQty,
+    qty: Math.min(suggestedQty ?? 0, item.qty) || undefined,
     reason: "",
     projectId: projectId ?? null,
   });
@@ -49,8 +62,8 @@ function MoveForm({
   const asksForProject = !projectId && item.reservations.length > 0 && (type === "out" || missing > 0);
 
   const save = submit(async (move) => {
-    await withSeenQuantity((seenQty) => api.post("/stock-moves", isCount ? { ...move, seenQty } : move));
-    showToast(t("stock.move.recorded"));
+    await withSeenQuantity((seenQty) => queueMove(item, isCount ? { ...move, seenQty } : move, material));
+    showToast(t(isOffline ? "common.savedHere" : "stock.move.recorded"));
     onClose();
   });
 
@@ -89,6 +102,7 @@ function MoveForm({
           })}
         />
       )}
+      {after !== undefined && after < 0 && isOffline && <Notice text={t("stock.move.mayBeRefused")} />}
       <FormProblem control={control} />
       <ActionButton label={t(`stock.move.save.${type}`)} busy={formState.isSubmitting} onPress={save} />
     </>

@@ -1,8 +1,11 @@
 import type { Material } from "@bqs/domain/stock";
+import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionButton, Col, IconButton, Row, Section, Txt } from "@/common/components";
+import { ActionButton, Col, IconButton, Pair, Row, Section, Txt } from "@/common/components";
 import { formatNumber } from "@/common/services";
+import { space, themedStyles } from "@/common/theme";
+import { QueueMark } from "@/modules/outbox";
 import { ItemPicker } from "./ItemPicker";
 import { ShortTag } from "./LevelTags";
 import { MoveSheet } from "./MoveSheet";
@@ -19,7 +22,7 @@ export interface ProjectWithMaterials {
 type OpenSheet =
   | { kind: "pick" }
   | { kind: "plan"; item: { id: string; name: string } }
-  | { kind: "move"; itemId: string; type: "in" | "out"; suggestedQty?: number };
+  | { kind: "move"; material: Material; type: "in" | "out"; suggestedQty?: number };
 
 export function ProjectMaterials({ project }: { project: ProjectWithMaterials }): ReactElement {
   const { t } = useTranslation();
@@ -40,11 +43,21 @@ export function ProjectMaterials({ project }: { project: ProjectWithMaterials })
           onPress={() => setSheet({ kind: "pick" })}
         />
       )}
+      {project.materials.some(({ short }) => short > 0) && (
+        <ActionButton
+          kind="plain"
+          icon="cart-outline"
+          label={t("stock.buying.open")}
+          onPress={() => router.push("/stock/to-buy")}
+        />
+      )}
       {sheet?.kind === "pick" && (
         <ItemPicker onPick={(item) => setSheet({ kind: "plan", item })} onClose={close} />
       )}
       {sheet?.kind === "plan" && <PlannedSheet project={project} item={sheet.item} onClose={close} />}
-      {sheet?.kind === "move" && <MoveSheet {...sheet} projectId={project.id} onClose={close} />}
+      {sheet?.kind === "move" && (
+        <MoveSheet {...sheet} itemId={sheet.material.itemId} projectId={project.id} onClose={close} />
+      )}
     </Section>
   );
 }
@@ -65,11 +78,14 @@ function MaterialLine({ material, reserves, open }: LineProps): ReactElement {
     remaining: formatNumber(remaining),
   };
   return (
-    <Col gap="xs">
-      <Row between>
+    <Col gap="xs" style={useStyles().line}>
+      <Pair>
         <Txt type="strong">{name}</Txt>
-        <ShortTag qty={short} />
-      </Row>
+        <Row gap="xs">
+          <QueueMark subject={itemId} />
+          <ShortTag qty={short} />
+        </Row>
+      </Pair>
       <Txt type="small" color="softInk">
         {t(reserves ? "stock.materials.figures" : "stock.materials.used", figures)}
       </Txt>
@@ -79,7 +95,7 @@ function MaterialLine({ material, reserves, open }: LineProps): ReactElement {
             grow
             kind="soft"
             label={t("stock.materials.issue")}
-            onPress={() => open({ kind: "move", itemId, type: "out", suggestedQty: remaining || undefined })}
+            onPress={() => open({ kind: "move", material, type: "out", suggestedQty: remaining })}
           />
         )}
         {issued > 0 && (
@@ -88,7 +104,7 @@ function MaterialLine({ material, reserves, open }: LineProps): ReactElement {
             kind="soft"
             tone="neutral"
             label={t("stock.materials.return")}
-            onPress={() => open({ kind: "move", itemId, type: "in" })}
+            onPress={() => open({ kind: "move", material, type: "in" })}
           />
         )}
         {reserves && (
@@ -102,3 +118,7 @@ function MaterialLine({ material, reserves, open }: LineProps): ReactElement {
     </Col>
   );
 }
+
+const useStyles = themedStyles((colors) => ({
+  line: { paddingTop: space.md, borderTopWidth: 1, borderColor: colors.tintStrong },
+}));

@@ -1,7 +1,7 @@
 import type { StockItem } from "@bqs/domain/stock";
 import type { ReactElement } from "react";
 import { View, type DimensionValue } from "react-native";
-import { radius, themedStyles, useColors, type Tone } from "@/common/theme";
+import { radius, space, themedStyles, useColors, type Tone } from "@/common/theme";
 
 export function toneOf({ low, free }: StockItem): Tone {
   if (low) return "danger";
@@ -24,7 +24,12 @@ export function StockGauge({ item }: { item: StockItem }): ReactElement {
 }
 
 const useStyles = themedStyles((colors) => ({
-  track: { height: 6, borderRadius: radius.round, backgroundColor: colors.tintStrong },
+  track: {
+    height: 6,
+    marginBottom: space.hair,
+    borderRadius: radius.round,
+    backgroundColor: colors.tintStrong,
+  },
   bar: { position: "absolute", height: 6, borderRadius: radius.round },
   mark: { position: "absolute", top: -3, width: 2, height: 12, backgroundColor: colors.ink },
 }));

@@ -2,7 +2,7 @@ import type { StockItem } from "@bqs/domain/stock";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Card, Row, Txt } from "@/common/components";
+import { Card, Pair, Txt } from "@/common/components";
 import { formatNumber } from "@/common/services";
 import { LevelTags } from "./LevelTags";
 import { StockGauge, toneOf } from "./StockGauge";
@@ -12,22 +12,22 @@ export function StockRow({ item }: { item: StockItem }): ReactElement {
   const { t } = useTranslation();
   const levels = { reserved: formatNumber(item.reserved), free: formatNumber(item.free) };
   return (
-    <Card edge={toneOf(item)} onPress={() => router.push(`/stock/${item.id}`)}>
-      <Row between top>
+    <Card dense edge={toneOf(item)} onPress={() => router.push(`/stock/${item.id}`)}>
+      <Pair>
         <Txt type="strong" numberOfLines={2}>
           {item.name}
         </Txt>
         <Txt type="strong" figure color={item.low ? "danger" : "ink"}>
           {t("stock.amount", { qty: formatNumber(item.qty), unit: item.unit })}
         </Txt>
-      </Row>
+      </Pair>
       <StockGauge item={item} />
-      <Row gap="xs">
-        <Txt type="small" color="softInk" style={{ flex: 1 }}>
+      <Pair>
+        <Txt type="small" color="softInk">
           {t("stock.reservedAndFree", levels)}
         </Txt>
         <LevelTags item={item} />
-      </Row>
+      </Pair>
     </Card>
   );
 }

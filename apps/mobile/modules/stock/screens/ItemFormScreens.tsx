@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { NotLoaded, Page } from "@/common/components";
+import { LoadedPage } from "@/common/components";
 import { ItemForm } from "../components/ItemForm";
 import { useItem } from "../hooks/useItem";
 
@@ -11,11 +11,10 @@ export function NewItemScreen(): ReactElement {
 
 export function EditItemScreen(): ReactElement {
   const { t } = useTranslation();
-  const { data: item, error, refetch } = useItem(useLocalSearchParams<{ id: string }>().id);
-  if (item) return <ItemForm item={item} />;
+  const query = useItem(useLocalSearchParams<{ id: string }>().id);
   return (
-    <Page title={t("stock.editItem")}>
-      <NotLoaded error={error} refetch={refetch} />
-    </Page>
+    <LoadedPage title={t("stock.editItem")} query={query}>
+      {(item) => <ItemForm item={item} />}
+    </LoadedPage>
   );
 }

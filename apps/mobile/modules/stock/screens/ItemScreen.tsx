@@ -1,20 +1,21 @@
-import { MOVE_TYPES, type MoveType, type StockMove } from "@bqs/domain/stock";
+import { MOVE_TYPES, type MoveType } from "@bqs/domain/stock";
 import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActionButton, ListPage, NotLoaded, Page, Row } from "@/common/components";
-import { useServerList } from "@/common/services";
+import { RefusedEntries } from "@/modules/outbox";
 import { ItemActions } from "../components/ItemActions";
 import { ItemLevels } from "../components/ItemLevels";
 import { MOVE_LOOKS, MoveRow } from "../components/MoveRow";
 import { MoveSheet } from "../components/MoveSheet";
 import { useItem } from "../hooks/useItem";
+import { useMoves } from "../hooks/useMoves";
 
 export function ItemScreen(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const { data: item, error, refetch } = useItem(id);
-  const moves = useServerList<StockMove>("/stock-moves", { itemId: id });
+  const moves = useMoves(id);
   const [moving, setMoving] = useState<MoveType>();
   if (!item) {
     return (
@@ -39,12 +40,17 @@ export function ItemScreen(): ReactElement {
         title={item.name}
         subtitle={[t(`stock.categories.${item.category}`), item.sku].filter(Boolean).join(" · ")}
         actions={<ItemActions item={item} />}
-        header={<ItemLevels item={item} />}
+        header={
+          <>
+            <RefusedEntries subject={id} />
+            <ItemLevels item={item} />
+          </>
+        }
         list={moves}
         groupOf={() => t("stock.movements")}
         renderItem={(move) => <MoveRow move={move} />}
         empty={{ icon: "swap-vertical-outline", title: t("stock.noMovements") }}
-        footer={!item.archived && <Row>{buttons}</Row>}
+        footer={!item.archived && <Row wrap>{buttons}</Row>}
       />
       {moving && <MoveSheet itemId={id} type={moving} onClose={() => setMoving(undefined)} />}
     </>

@@ -2,7 +2,7 @@ import type { StockItem, StockItemPage } from "@bqs/domain/stock";
 import { router, useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionButton, Chips, ListPage } from "@/common/components";
+import { ActionButton, Chips, Col, IconButton, ListPage } from "@/common/components";
 import { useServerList } from "@/common/services";
 import { StockRow } from "../components/StockRow";
 
@@ -20,20 +20,37 @@ export function StockScreen(): ReactElement {
   });
   const counts = filter === "archived" ? undefined : list.first?.counts;
   const add = { label: t("stock.addItem"), onPress: () => router.push("/stock/new") };
+  const openImport = (): void => router.push("/stock/import");
+  const importing = { label: t("stockImport.fromEmpty"), onPress: openImport };
   const whenFiltered = filter && { title: t(`stock.noneFiltered.${filter}`) };
   const empty = q
     ? { title: t("common.noMatches") }
-    : (whenFiltered ?? { title: t("stock.empty"), hint: t("stock.emptyHint"), action: add });
+    : (whenFiltered ?? {
+        title: t("stock.empty"),
+        hint: t("stock.emptyHint"),
+        action: add,
+        otherAction: importing,
+      });
   return (
     <ListPage
       title={t("stock.title")}
       actions={
-        <ActionButton
-          kind="plain"
-          icon="cart-outline"
-          label={t("stock.buying.open")}
-          onPress={() => router.push("/stock/to-buy")}
-        />
+        <>
+          <Col style={{ flexShrink: 1 }}>
+            <ActionButton
+              kind="plain"
+              icon="cart-outline"
+              label={t("stock.buying.open")}
+              onPress={() => router.push("/stock/to-buy")}
+            />
+          </Col>
+          <IconButton
+            icon="download-outline"
+            color="brand"
+            label={t("stockImport.open")}
+            onPress={openImport}
+          />
+        </>
       }
       list={list}
       search={{ placeholder: t("stock.search"), onChange: setQ }}

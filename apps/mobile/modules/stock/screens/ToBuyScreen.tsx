@@ -3,7 +3,7 @@ import type { StockItem, StockItemPage } from "@bqs/domain/stock";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionButton, Card, Col, IconButton, ListPage, Row, Txt } from "@/common/components";
+import { ActionButton, Card, Col, IconButton, ListPage, Pair, Row, Txt } from "@/common/components";
 import { shareText } from "@/common/platform/shareText";
 import { api, formatNumber, useServerList, useWrite } from "@/common/services";
 import { DeliverySheet } from "../components/DeliverySheet";
@@ -31,7 +31,7 @@ export function ToBuyScreen(): ReactElement {
   return (
     <>
       <ListPage
-        title={t("stock.toBuy")}
+        title={t("stock.buying.open")}
         subtitle={t("stock.buying.intro")}
         actions={
           hasItems && (
@@ -60,12 +60,15 @@ function BuyRow({ item }: { item: StockItem }): ReactElement {
   const { id, name, unit } = item;
   return (
     <Card onPress={() => router.push(`/stock/${id}`)}>
-      <Row>
-        <Col gap="hair" grow>
+      <Pair least={140}>
+        <Col gap="hair">
           <Txt type="strong">{name}</Txt>
           <Row gap="xs" wrap>
             <Txt type="small" color="softInk">
-              {t("stock.amountOnHand", { qty: formatNumber(item.qty), unit })}
+              {t("stock.buying.why", {
+                free: formatNumber(item.free),
+                level: formatNumber(item.reorderLevel),
+              })}
             </Txt>
             <LevelTags item={item} />
           </Row>
@@ -73,7 +76,7 @@ function BuyRow({ item }: { item: StockItem }): ReactElement {
         <Txt type="subheading" color="brand" figure>
           {t("stock.amount", { qty: formatNumber(item.toBuy), unit })}
         </Txt>
-      </Row>
+      </Pair>
     </Card>
   );
 }

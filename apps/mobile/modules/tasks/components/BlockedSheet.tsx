@@ -1,13 +1,13 @@
-import { blockedReason } from "@bqs/domain/tasks";
+import { blockedReason, type Task } from "@bqs/domain/tasks";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActionButton, Sheet } from "@/common/components";
 import { FormProblem, TextField, useSchemaForm } from "@/common/forms";
 import { useReport } from "../hooks/useReport";
 
-export function BlockedSheet({ taskId, onClose }: { taskId: string; onClose(): void }): ReactElement {
+export function BlockedSheet({ task, onClose }: { task: Task; onClose(): void }): ReactElement {
   const { t } = useTranslation();
-  const report = useReport(taskId);
+  const report = useReport(task);
   const { control, submit, formState } = useSchemaForm(blockedReason, { note: "" });
   const save = submit(({ note }) => report({ blocked: true, note }).then(onClose));
   return (

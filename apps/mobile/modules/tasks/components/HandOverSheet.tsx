@@ -2,18 +2,7 @@ import { LIMITS, type Day, type Page } from "@bqs/domain/common";
 import type { Task } from "@bqs/domain/tasks";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  ActionButton,
-  Col,
-  Empty,
-  Icon,
-  Loaded,
-  Notice,
-  Row,
-  Sheet,
-  Touchable,
-  Txt,
-} from "@/common/components";
+import { ActionButton, Empty, Loaded, Notice, Row, Sheet, Tick, toggled } from "@/common/components";
 import { useServerData, useWrite } from "@/common/services";
 import { taskService } from "../hooks/useTasks";
 import { PersonPicker } from "./PersonPicker";
@@ -38,13 +27,12 @@ export function HandOverSheet({ person, from, to, onClose }: Props): ReactElemen
   });
   const [kept, setKept] = useState<string[]>([]);
   const [picking, setPicking] = useState(false);
-  const taskIds = query.data?.items.map((task) => task.id).filter((id) => !kept.includes(id)) ?? [];
+  const moving = query.data?.items.filter(({ id }) => !kept.includes(id)) ?? [];
+  const taskIds = moving.map(({ id }) => id);
   const handOver = useWrite((assigneeId: string) => taskService.reassign({ taskIds, assigneeId }), {
     done: t("tasks.handedOver"),
     onSuccess: onClose,
   });
-  const toggle = (id: string): void =>
-    setKept(kept.includes(id) ? kept.filter((other) => other !== id) : [...kept, id]);
 
   return (
     <Sheet
@@ -69,27 +57,15 @@ export function HandOverSheet({ person, from, to, onClose }: Props): ReactElemen
             <Empty icon="checkbox-outline" title={t("tasks.nothingToHandOver")} />
           ) : (
             items.map((task) => (
-              <Touchable
+              <Tick
                 key={task.id}
-                role="checkbox"
-                aria-checked={!kept.includes(task.id)}
-                onPress={() => toggle(task.id)}
+                label={task.title}
+                hint={task.projectTitle}
+                checked={!kept.includes(task.id)}
+                onPress={() => setKept(toggled(kept, task.id))}
               >
-                <Row gap="md">
-                  <Icon
-                    name={kept.includes(task.id) ? "square-outline" : "checkbox"}
-                    color="brand"
-                    size={26}
-                  />
-                  <Col gap="hair" grow>
-                    <Txt type="strong">{task.title}</Txt>
-                    <Txt type="small" color="softInk">
-                      {task.projectTitle}
-                    </Txt>
-                    <TaskTags task={task} />
-                  </Col>
-                </Row>
-              </Touchable>
+                <TaskTags task={task} />
+              </Tick>
             ))
           )
         }
@@ -97,7 +73,8 @@ export function HandOverSheet({ person, from, to, onClose }: Props): ReactElemen
       {handOver.error && <Notice tone="danger" text={handOver.error.message} />}
       {picking && (
         <PersonPicker
-          day={from}
+          day={moving[0]?.overdue ? undefined : moving[0]?.dueDate}
+          leaveUntil={moving.at(-1)?.dueDate}
           except={person.id}
           onPick={({ id }) => handOver.mutate(id)}
           onClose={() => setPicking(false)}

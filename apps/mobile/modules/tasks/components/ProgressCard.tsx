@@ -3,12 +3,14 @@ import { DONE, PROGRESS_STEP, statusAt, type Task } from "@bqs/domain/tasks";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActionButton, Col, Notice, Ring, Row, Section, Txt } from "@/common/components";
+import { useIsPastDoubleTap } from "@/common/components/strayTaps";
 import { TextBox } from "@/common/forms";
 import { StepSlider } from "@/common/platform/StepSlider";
-import { useWrite } from "@/common/services";
+import { useQueuedTap } from "@/common/services/queue";
 import type { ProgressDraft } from "../hooks/useProgressDraft";
 import { useReport } from "../hooks/useReport";
 import { BlockedSheet } from "./BlockedSheet";
+import { PhotoField } from "./PhotoField";
 import { TaskTags } from "./TaskTags";
 
 interface Props {
@@ -20,14 +22,15 @@ interface Props {
 export function ProgressCard({ task, draft, editable }: Props): ReactElement {
   const { t } = useTranslation();
   const [blocking, setBlocking] = useState(false);
-  const report = useWrite(useReport(task.id));
+  const isSettled = useIsPastDoubleTap();
+  const { tap: report } = useQueuedTap(useReport(task));
   return (
     <Section>
       <Row gap="lg">
         <Ring percent={draft.progress} size={76} />
         <Col gap="xs" grow>
           <Txt type="subheading">{t(`tasks.status.${statusAt(draft.progress)}`)}</Txt>
-          <TaskTags task={task} />
+          <TaskTags underStatus task={task} />
         </Col>
       </Row>
       {task.blocked && (
@@ -35,13 +38,15 @@ export function ProgressCard({ task, draft, editable }: Props): ReactElement {
       )}
       {editable && (
         <>
-          <StepSlider
-            label={t("tasks.progress")}
-            value={draft.progress}
-            max={DONE}
-            step={PROGRESS_STEP}
-            onChange={draft.setProgress}
-          />
+          <Col style={{ pointerEvents: isSettled ? "auto" : "none" }}>
+            <StepSlider
+              label={t("tasks.progress")}
+              value={draft.progress}
+              max={DONE}
+              step={PROGRESS_STEP}
+              onChange={draft.setProgress}
+            />
+          </Col>
           <TextBox
             multiline
             label={t("tasks.note")}
@@ -50,13 +55,9 @@ export function ProgressCard({ task, draft, editable }: Props): ReactElement {
             value={draft.note}
             onChangeText={draft.setNote}
           />
+          <PhotoField value={draft.photo} onChange={draft.setPhoto} />
           {task.blocked && (
-            <ActionButton
-              kind="soft"
-              label={t("tasks.unblock")}
-              busy={report.isPending}
-              onPress={() => report.mutate({ blocked: false })}
-            />
+            <ActionButton kind="soft" label={t("tasks.unblock")} onPress={() => report({ blocked: false })} />
           )}
           {!task.blocked && task.status !== "done" && (
             <ActionButton
@@ -69,12 +70,12 @@ export function ProgressCard({ task, draft, editable }: Props): ReactElement {
           )}
         </>
       )}
-      {blocking && <BlockedSheet taskId={task.id} onClose={() => setBlocking(false)} />}
+      {blocking && <BlockedSheet task={task} onClose={() => setBlocking(false)} />}
     </Section>
   );
 }
 
-/** Pinned under the page, within reach of a thumb. */
+/** Pinned under the page, within reach of a thumb. Neither ever takes the other's place. */
 export function ProgressButtons({ task, draft }: Omit<Props, "editable">): ReactElement {
   const { t } = useTranslation();
   const finish =
@@ -99,9 +100,13 @@ export function ProgressButtons({ task, draft }: Omit<Props, "editable">): React
         disabled={draft.busy}
         {...finish}
       />
-      {draft.unsaved && (
-        <ActionButton grow label={t("tasks.saveUpdate")} busy={draft.busy} onPress={draft.save} />
-      )}
+      <ActionButton
+        grow
+        kind={draft.unsaved ? "solid" : "soft"}
+        label={t("tasks.saveUpdate")}
+        disabled={draft.busy || !draft.unsaved}
+        onPress={draft.save}
+      />
     </Row>
   );
 }

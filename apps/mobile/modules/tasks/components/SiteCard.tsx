@@ -1,11 +1,13 @@
 import type { TaskDetail } from "@bqs/domain/tasks";
 import { setStringAsync } from "expo-clipboard";
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { FactRow, Section, showToast } from "@/common/components";
+import { FactRow, keepNumberWhole, Section, showToast } from "@/common/components";
 import { dial } from "@/common/services/dial";
-import { useMay } from "@/common/services";
+import { useMay, useWrite } from "@/common/services";
+import { taskService } from "../hooks/useTasks";
+import { PersonPicker } from "./PersonPicker";
 
 export function SiteCard({ task }: { task: TaskDetail }): ReactElement {
   const { t } = useTranslation();
@@ -18,11 +20,11 @@ export function SiteCard({ task }: { task: TaskDetail }): ReactElement {
     <Section>
       {isOwner && (
         <>
-          <FactRow icon="hammer-outline" label={t("tasks.fields.assignee")} value={task.assigneeName} />
+          <Assignee task={task} />
           <FactRow
             icon="construct-outline"
             label={t("tasks.project")}
-            value={task.projectTitle}
+            value={keepNumberWhole(task.projectTitle)}
             onPress={() => router.push(`/projects/${task.projectId}`)}
           />
         </>
@@ -43,5 +45,31 @@ export function SiteCard({ task }: { task: TaskDetail }): ReactElement {
         <FactRow icon="information-circle-outline" label={t("tasks.instructions")} value={instructions} />
       ) : null}
     </Section>
+  );
+}
+
+function Assignee({ task }: { task: TaskDetail }): ReactElement {
+  const { t } = useTranslation();
+  const [picking, setPicking] = useState(false);
+  const reassign = useWrite((assigneeId: string) => taskService.change(task.id, { assigneeId }), {
+    done: t("common.saved"),
+  });
+  return (
+    <>
+      <FactRow
+        icon="hammer-outline"
+        label={t("tasks.tapToReassign")}
+        value={task.assigneeName}
+        onPress={() => setPicking(true)}
+      />
+      {picking && (
+        <PersonPicker
+          day={task.overdue ? undefined : task.dueDate}
+          value={task.assigneeId}
+          onPick={({ id }) => reassign.mutate(id)}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </>
   );
 }

@@ -4,13 +4,15 @@ import { useTranslation } from "react-i18next";
 import { Row, Tag } from "@/common/components";
 import { useFormats } from "@/common/services";
 import type { Tone } from "@/common/theme";
+import { QueueMark } from "@/modules/outbox";
 
 export function toneOf({ status, blocked, overdue }: Task): Tone {
   if (blocked || overdue) return "danger";
   return ({ todo: "neutral", in_progress: "brand", done: "success" } as const)[status];
 }
 
-export function TaskTags({ task }: { task: Task }): ReactElement {
+/** `underStatus` is for a place that already says "Done". */
+export function TaskTags({ task, underStatus }: { task: Task; underStatus?: boolean }): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
   const day = formats.day(task.dueDate);
@@ -18,7 +20,7 @@ export function TaskTags({ task }: { task: Task }): ReactElement {
     overdue: <Tag tone="danger" label={t("tasks.overdueSince", { day })} />,
     today: <Tag tone="warning" label={t("tasks.dueToday")} />,
     upcoming: <Tag label={t("tasks.due", { day })} />,
-    done: <Tag tone="success" label={t("tasks.status.done")} />,
+    done: !underStatus && <Tag tone="success" label={t("tasks.status.done")} />,
   }[groupOf(task, formats.today())];
   return (
     <Row wrap gap="xs">
@@ -30,7 +32,10 @@ export function TaskTags({ task }: { task: Task }): ReactElement {
         timing
       )}
       {task.blocked && <Tag tone="danger" label={t("tasks.blocked")} />}
-      {task.waiting && <Tag tone="blue" label={t("tasks.waiting")} />}
+      {task.waiting && !task.blocked && task.status !== "done" && (
+        <Tag tone="blue" label={t("tasks.waiting")} />
+      )}
+      <QueueMark subject={task.id} />
     </Row>
   );
 }

@@ -1,12 +1,12 @@
-import type { TaskUpdate } from "@bqs/domain/tasks";
+import type { Opening, TaskUpdate } from "@bqs/domain/tasks";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionButton, Empty, NotLoaded, Section } from "@/common/components";
+import { Empty, NotLoaded, Section, ShowMore } from "@/common/components";
 import { useServerList } from "@/common/services";
 import { UpdateEntry } from "./UpdateEntry";
 
 /** Every update on a project, newest first. */
-export function UpdateTimeline({ projectId }: { projectId: string }): ReactElement {
+export function UpdateTimeline({ projectId, lines }: { projectId: string; lines: Opening[] }): ReactElement {
   const { t } = useTranslation();
   const list = useServerList<TaskUpdate>("/task-updates", { projectId });
   if (!list.first) return <NotLoaded {...list} />;
@@ -14,9 +14,9 @@ export function UpdateTimeline({ projectId }: { projectId: string }): ReactEleme
   return (
     <Section>
       {list.items.map((update) => (
-        <UpdateEntry key={update.id} update={update} withTask />
+        <UpdateEntry key={update.id} update={update} lines={lines} withTask />
       ))}
-      {list.hasMore && <ActionButton kind="plain" label={t("tasks.earlier")} onPress={list.loadMore} />}
+      <ShowMore list={list} />
     </Section>
   );
 }

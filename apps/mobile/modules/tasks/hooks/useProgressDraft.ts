@@ -1,16 +1,20 @@
 import { DONE, progressBeforeDone, type TaskDetail } from "@bqs/domain/tasks";
 import { useState } from "react";
 import { useLeaveGuard } from "@/common/forms";
-import { useWrite } from "@/common/services";
-import { useReport, type Report } from "./useReport";
+import type { Photo } from "@/common/platform/pickPhoto";
+import { useQueuedTap } from "@/common/services/queue";
+import { useReport } from "./useReport";
+import { useKeptUpdate } from "./useResumedUpdate";
 
 export interface ProgressDraft {
   progress: number;
   note: string;
+  photo: Photo | null;
   unsaved: boolean;
   busy: boolean;
   setProgress(progress: number): void;
   setNote(note: string): void;
+  setPhoto(photo: Photo | null): void;
   save(): void;
   markDone(): void;
   undoDone(): void;
@@ -18,27 +22,36 @@ export interface ProgressDraft {
 
 /** The slider follows the server until it is moved, so a refresh never overwrites what is not yet saved. */
 export function useProgressDraft(task: TaskDetail): ProgressDraft {
-  const report = useReport(task.id);
+  const report = useReport(task);
   const [moved, setMoved] = useState<number>();
   const [note, setNote] = useState("");
+  const [photo, setPhoto] = useState<Photo | null>(null);
+  useKeptUpdate({ taskId: task.id, moved, note, photo }, (resumed) => {
+    setMoved(resumed.moved);
+    setNote(resumed.note);
+    setPhoto(resumed.photo);
+  });
   const progress = moved ?? task.progress;
-  const unsaved = progress !== task.progress || note.trim() !== "";
+  const unsaved = progress !== task.progress || note.trim() !== "" || photo !== null;
   useLeaveGuard(unsaved);
-  const { mutate, isPending } = useWrite(async (sent: Report) => {
-    await report(sent);
-    // What was changed while the update was on its way stays.
+  const { tap, resting } = useQueuedTap(async (reached: number | undefined) => {
+    await report({ note, progress: reached }, photo?.uri);
+    // What was changed while the update was being stored stays.
     setMoved((latest) => (latest === moved ? undefined : latest));
-    setNote((latest) => (latest === sent.note ? "" : latest));
+    setNote((latest) => (latest === note ? "" : latest));
+    setPhoto((latest) => (latest === photo ? null : latest));
   });
   return {
     progress,
     note,
+    photo,
     unsaved,
-    busy: isPending,
+    busy: resting,
     setProgress: setMoved,
     setNote,
-    save: () => mutate({ note, progress: progress === task.progress ? undefined : progress }),
-    markDone: () => mutate({ note, progress: DONE }),
-    undoDone: () => mutate({ note, progress: progressBeforeDone(task.updates) }),
+    setPhoto,
+    save: () => tap(progress === task.progress ? undefined : progress),
+    markDone: () => tap(DONE),
+    undoDone: () => tap(progressBeforeDone(task.updates)),
   };
 }

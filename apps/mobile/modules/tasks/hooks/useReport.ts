@@ -1,18 +1,17 @@
-import type { NewTaskUpdate } from "@bqs/domain/tasks";
+import { newTaskUpdate, type NewTaskUpdate, type Task } from "@bqs/domain/tasks";
 import { useTranslation } from "react-i18next";
 import { showToast } from "@/common/components";
-import { refreshAll } from "@/common/services";
-import { taskService } from "./useTasks";
+import { isOffline } from "@/common/services/connection";
+import { enqueue } from "@/common/services/queue";
 
 export type Report = Partial<Omit<NewTaskUpdate, "taskId">>;
 
-/** Sends an update and says what became of it. It resolves once the screen holds the new state. */
-export function useReport(taskId: string): (report: Report) => Promise<void> {
+/** Queues an update. It resolves once that is on disk and on screen. */
+export function useReport(task: Task): (report: Report, photoUri?: string) => Promise<void> {
   const { t } = useTranslation();
-  return async (report) => {
-    const { unappliedReason } = await taskService.report({ note: "", ...report, taskId });
-    if (unappliedReason) showToast(t(`tasks.unapplied.${unappliedReason}`), "danger");
-    else showToast(t("common.saved"));
-    await refreshAll();
+  return async (report, photoUri) => {
+    const body = newTaskUpdate.parse({ ...report, taskId: task.id });
+    await enqueue({ kind: "taskUpdate", body, taskTitle: task.title, projectId: task.projectId }, photoUri);
+    showToast(t(isOffline() ? "common.savedHere" : "common.saved"));
   };
 }

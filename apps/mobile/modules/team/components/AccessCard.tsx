@@ -2,7 +2,7 @@ import { ROLES, type Role } from "@bqs/domain/common";
 import type { Member, MemberChanges } from "@bqs/domain/team";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ask, Chips, Col, Icon, Row, Section, Touchable, Txt } from "@/common/components";
+import { ask, Chips, Section, Tick } from "@/common/components";
 import { FieldFrame } from "@/common/forms";
 
 interface Props {
@@ -29,22 +29,12 @@ export function AccessCard({ member: { name, role, canSell }, onChange }: Props)
         />
       </FieldFrame>
       {role === "employee" && (
-        <Touchable
-          role="checkbox"
-          aria-checked={canSell}
+        <Tick
           label={t("team.canSell")}
+          hint={t("team.canSellHint")}
+          checked={canSell}
           onPress={() => onChange({ canSell: !canSell })}
-        >
-          <Row gap="md">
-            <Icon name={canSell ? "checkbox" : "square-outline"} color="brand" size={26} />
-            <Col gap="hair" grow>
-              <Txt type="strong">{t("team.canSell")}</Txt>
-              <Txt type="small" color="softInk">
-                {t("team.canSellHint")}
-              </Txt>
-            </Col>
-          </Row>
-        </Touchable>
+        />
       )}
     </Section>
   );

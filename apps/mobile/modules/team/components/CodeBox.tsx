@@ -1,7 +1,7 @@
 import { setStringAsync } from "expo-clipboard";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionButton, Col, Row, showToast, Txt } from "@/common/components";
+import { Col, IconButton, Row, showToast, Txt } from "@/common/components";
 import { shareText } from "@/common/platform/shareText";
 import { radius, space, themedStyles } from "@/common/theme";
 
@@ -20,28 +20,28 @@ export function CodeBox({ code, hint, message }: Props): ReactElement {
     if (await setStringAsync(code)) showToast(t("common.copied"));
   }
   return (
-    <Col>
-      <Col style={styles.box}>
-        <Txt type="hero" color="brand" center selectable style={{ letterSpacing: space.xs }}>
+    <Col gap="sm">
+      <Row wrap between style={styles.box}>
+        <Txt type="hero" color="brand" selectable style={{ letterSpacing: space.xs }}>
           {code}
         </Txt>
-      </Col>
+        <Row gap="hair">
+          <IconButton icon="copy-outline" color="brand" label={t("team.copy")} onPress={copy} />
+          <IconButton
+            icon="share-outline"
+            color="brand"
+            label={t("team.share")}
+            onPress={() => void shareText(message)}
+          />
+        </Row>
+      </Row>
       <Txt type="small" color="softInk">
         {hint}
       </Txt>
-      <Row>
-        <ActionButton grow kind="soft" icon="copy-outline" label={t("team.copy")} onPress={copy} />
-        <ActionButton
-          grow
-          icon="share-outline"
-          label={t("team.share")}
-          onPress={() => void shareText(message)}
-        />
-      </Row>
     </Col>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  box: { backgroundColor: colors.tint, borderRadius: radius.sm, padding: space.sm },
+  box: { backgroundColor: colors.tint, borderRadius: radius.sm, padding: space.xs, paddingLeft: space.md },
 }));

@@ -26,7 +26,9 @@ function MemberRow({ id, name, role, canSell, active, openTasks }: Member): Reac
     <Card edge={active ? "brand" : "neutral"} onPress={() => router.push(`/team/${id}`)}>
       <Row>
         <Col gap="hair" grow>
-          <Txt type="strong">{isSelf ? t("team.you", { name }) : name}</Txt>
+          <Txt type="strong" numberOfLines={1}>
+            {isSelf ? t("team.you", { name }) : name}
+          </Txt>
           <Txt type="small" color="softInk">
             {`${t(`common.roles.${role}`)} · ${t("team.openTasks", { count: openTasks })}`}
           </Txt>

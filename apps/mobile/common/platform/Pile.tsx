@@ -1,0 +1,1 @@
+export { View as Pile } from "react-native";

@@ -1,0 +1,2 @@
+export { RefusedEntries } from "./components/EntryCard";
+export { EntryTag, QueueMark } from "./components/EntryTag";
