@@ -15,6 +15,8 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: "en-US",
     timezoneId: "UTC",
+    // Only the tests that are about it pay for filling its cache.
+    serviceWorkers: "block",
     actionTimeout: 45_000,
     screenshot: "only-on-failure",
     launchOptions: { executablePath: chromium, args: ["--disable-gpu", "--disable-quic"] },

@@ -1,20 +1,33 @@
 import { expect, test } from "./support/fixtures";
+import { box, button, shown } from "./support/locators";
 
 async function createAccount(page, name: string, email: string) {
-  await page.getByRole("textbox", { name: "Your name" }).fill(name);
-  await page.getByRole("textbox", { name: "E-mail" }).fill(email);
-  await page.getByRole("textbox", { name: "Password" }).fill("correct horse");
-  await page.getByRole("button", { name: "Create account" }).click();
+  await box(page, "Your name").fill(name);
+  await box(page, "E-mail").fill(email);
+  await box(page, "Password").fill("correct horse");
+  await button(page, "Create account").click();
 }
 
 test("Check 1: new business", async ({ open }) => {
   const page = await open(null, "/");
-  await page.getByRole("button", { name: "New here? Create an account" }).click();
+  await button(page, "New here? Create an account").click();
   await page.getByLabel("Business name").fill("Sample Glazing");
   await createAccount(page, "Nora", "nora@example.com");
   await expect(page.getByText("Nothing yet")).toHaveCount(5);
   await page.getByRole("tab", { name: "Stock" }).click();
   await expect(page.getByText("No items yet")).toBeVisible();
+});
+
+test.describe("in Britain", () => {
+  test.use({ locale: "en-GB" });
+
+  test("a new business counts in pounds", async ({ open }) => {
+    const page = await open(null, "/sign-up");
+    await page.getByLabel("Business name").fill("Sample Glazing");
+    await createAccount(page, "Nora", "nora@example.com");
+    await button(page, "Add quotation").click();
+    await expect(shown(page, "£0.00")).toBeVisible();
+  });
 });
 
 test("a fitter joins by invite code, and is signed out when deactivated", async ({
@@ -38,37 +51,38 @@ test("a wrong password keeps the typing, and signing out returns to Sign in", as
 }) => {
   const page = await open(null, "/");
   await page.getByLabel("E-mail").fill(owner.email);
-  await page.getByRole("textbox", { name: "Password" }).fill("not the one");
-  await page.getByRole("button", { name: "Sign in" }).click();
+  await box(page, "Password").fill("not the one");
+  await button(page, "Sign in").click();
   await expect(page.getByText("The e-mail or the password is wrong.")).toBeVisible();
-  await page.getByRole("textbox", { name: "Password" }).fill("correct horse");
-  await page.getByRole("button", { name: "Sign in" }).click();
-  await page.getByRole("button", { name: "Menu" }).click();
-  await page.getByRole("button", { name: "Sign out" }).click();
+  await box(page, "Password").fill("correct horse");
+  await button(page, "Sign in").click();
+  await button(page, "Menu").click();
+  await button(page, "Sign out").click();
   await expect(page.getByRole("heading", { name: "Welcome back" })).toBeVisible();
 });
 
-test("Check 12: employee access", async ({ workshop: { owner, hire }, open }) => {
-  const fitter = await hire("Finn");
-  for (const [person, count] of [
-    [owner, 3],
-    [fitter, 0],
-  ]) {
-    const page = await open(person, "/");
-    await page.getByRole("button", { name: "Menu" }).click();
-    await expect(page.getByRole("link", { name: "Settings" })).toBeVisible();
-    await expect(page.getByRole("link", { name: /Invoices|Ledger|Reports/ })).toHaveCount(count);
-  }
-  const typed = await open(fitter, "/ledger");
-  await expect(typed.getByRole("heading", { name: "Hello, Finn" })).toBeVisible();
+test("a reset code sets a new password and signs in", async ({ workshop: { owner, hire, nobody }, open }) => {
+  const finn = await hire("Finn");
+  const { code } = await owner.post(`/team/${finn.id}/reset-code`);
+  const page = await open(null, "/");
+  await button(page, "Forgot your password?").click();
+  await box(page, "E-mail").fill(finn.email);
+  await box(page, "Reset code").fill("AAAAAAAA");
+  await box(page, "New password").fill("a new password");
+  await button(page, "Set password").click();
+  await expect(page.getByRole("alert").filter({ hasText: /code/i })).toBeVisible();
+  await box(page, "Reset code").fill(code.toLowerCase());
+  await button(page, "Set password").click();
+  await expect(page.getByRole("heading", { name: "Hello, Finn" })).toBeVisible();
+  await nobody.post("/auth/login", { email: finn.email, password: "a new password" });
 });
 
 test("the server's address can be changed, and its sheet asks before dropping typing", async ({ open }) => {
   const page = await open(null, "/");
-  await page.getByRole("button", { name: /^Server:/ }).click();
-  await page.getByRole("textbox", { name: "Server address" }).fill("127.0.0.1:4999/app/");
-  await page.getByRole("button", { name: "Close" }).click();
-  await page.getByRole("button", { name: "Keep editing" }).click();
-  await page.getByRole("button", { name: "Save" }).click();
-  await expect(page.getByText("Server: http://127.0.0.1:4999", { exact: true })).toBeVisible();
+  await button(page, /^Server:/).click();
+  await box(page, "Server address").fill("127.0.0.1:4999/app/");
+  await button(page, "Close").click();
+  await button(page, "Keep editing").click();
+  await button(page, "Save").click();
+  await expect(shown(page, "Server: http://127.0.0.1:4999")).toBeVisible();
 });

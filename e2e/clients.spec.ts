@@ -1,8 +1,6 @@
 import { aClient, aConfirmedQuotation, aDraft } from "../apps/server/test/support/quotations";
 import { expect, test } from "./support/fixtures";
-
-const button = (page, name) => page.getByRole("button", { name, exact: typeof name === "string" });
-const box = (page, name) => page.getByRole("textbox", { name, exact: true });
+import { box, button } from "./support/locators";
 
 test("a client is added, edited, moved along and deleted", async ({ workshop: { owner }, open }) => {
   const page = await open(owner, "/clients");

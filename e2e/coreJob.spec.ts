@@ -1,7 +1,7 @@
 import { expect, test } from "./support/fixtures";
+import { box, button, shown } from "./support/locators";
 
-const button = (page, name) => page.getByRole("button", { name }).first();
-const box = (page, name) => page.getByRole("textbox", { name, exact: true });
+const press = (page, name) => button(page, name).first().click();
 
 test("an owner and a fitter do a job, from the quotation to the stock", async ({
   workshop: { owner, hire },
@@ -20,25 +20,25 @@ test("an owner and a fitter do a job, from the quotation to the stock", async ({
   const office = await open(owner, "/");
   const site = await open(fitter, "/");
 
-  await button(office, "Add quotation").click();
-  await button(office, /^Client$/).click();
-  await button(office, /Ada Byrne/).click();
-  await button(office, "Stock item").click();
-  await button(office, /Oak door/).click();
+  await press(office, "Add quotation");
+  await press(office, "Client: Choose a client");
+  await press(office, /Ada Byrne/);
+  await press(office, "Stock item");
+  await press(office, /Oak door/);
   await box(office, "Quantity").fill("2");
   const [pdf] = await Promise.all([office.waitForEvent("download"), button(office, "Share").click()]);
   expect(pdf.suggestedFilename()).toContain("Q-0001");
-  await button(office, "Confirm").click();
-  await button(office, "Create project").click();
-  await button(office, /^Assign/).click();
+  await press(office, "Confirm");
+  await press(office, "Create project");
+  await press(office, /^Assign/);
 
-  await button(site, /Fit.*Ada Byrne/).click();
-  await button(site, "Mark Done").click();
-  await expect(office.getByText("Completed", { exact: true }).filter({ visible: true })).toBeVisible();
+  await press(site, /Fit.*Ada Byrne/);
+  await press(site, "Mark Done");
+  await expect(shown(office, "Completed")).toBeVisible();
 
   await office.goto(office.url().replace(/\/projects.*/, "/"));
-  await button(office, /Record stock/).click();
-  await button(office, /^Record(?! stock$)/).click();
-  await expect(button(office, /Oak door.*Low/)).toBeVisible();
+  await press(office, /Record stock/);
+  await press(office, /^Record(?! stock$)/);
+  await expect(button(office, /Oak door.*Low/).first()).toBeVisible();
   expect(await owner.get(`/stock-items/${door.id}`)).toMatchObject({ qty: 3, reserved: 0, low: true });
 });

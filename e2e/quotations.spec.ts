@@ -3,10 +3,7 @@ import { writeFileSync } from "node:fs";
 import type { Page } from "@playwright/test";
 import { aClient, aDraft, aSentQuotation, DOOR } from "../apps/server/test/support/quotations";
 import { expect, test } from "./support/fixtures";
-
-const button = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
-const box = (page: Page, name: string) => page.getByRole("textbox", { name, exact: true });
-const shown = (page: Page, text: string) => page.getByText(text, { exact: true }).filter({ visible: true });
+import { box, button, shown } from "./support/locators";
 
 /** Stands in for the system's share sheet, which a headless browser lacks. */
 async function watchShareSheet(page: Page) {
@@ -29,7 +26,7 @@ test("Check 2: quotation totals", async ({ workshop: { owner }, open }) => {
   const page = await open(owner, "/quotations");
   await expect(shown(page, "No quotations yet")).toBeVisible();
   await button(page, "New quotation").first().click();
-  await button(page, "Client").click();
+  await button(page, "Client: Choose a client").click();
   await page.getByRole("button", { name: /Ada Byrne/ }).click();
   await button(page, "Share").click();
   await expect(shown(page, "Add at least one line before sharing.")).toBeVisible();
@@ -59,7 +56,7 @@ test("Check 2: quotation totals", async ({ workshop: { owner }, open }) => {
   await expect(page.getByRole("button", { name: /Ada Byrne.*318\.60/ })).toBeVisible();
 });
 
-test("Check 3: sharing a quotation", async ({ workshop: { owner }, open }) => {
+test("Check 3: sharing a quotation", async ({ workshop: { owner, urlOf }, open }) => {
   const lines = Array.from({ length: 14 }, () => ({ ...DOOR, widthMm: 900, heightMm: 2100 }));
   const draft = await aDraft(owner, { lines });
   const page = await open(owner, `/quotations/${draft.id}`);
@@ -71,6 +68,8 @@ test("Check 3: sharing a quotation", async ({ workshop: { owner }, open }) => {
   await expect(shown(page, "Sent")).toBeVisible();
   await expect(page.getByRole("heading", { name: "Q-0001" })).toBeVisible();
   expect(await owner.get(`/clients/${draft.clientId}`)).toMatchObject({ leadStatus: "quoted" });
+  await page.goto(urlOf("/clients"));
+  await expect(page.getByRole("button", { name: /Ada Byrne.*Quoted/ })).toBeVisible();
 });
 
 test("Check 4: locked quotation", async ({ workshop: { owner }, open }) => {
@@ -131,7 +130,7 @@ test("a new quotation for a new client is shared in one go, as a download", asyn
   open,
 }) => {
   const page = await open(owner, "/quotations/new");
-  await button(page, "Client").click();
+  await button(page, "Client: Choose a client").click();
   await button(page, "New client").click();
   await box(page, "Name").fill("Noor Aziz");
   await button(page, "Save client").click();

@@ -1,9 +1,6 @@
 import { aJobNeeding, anItem, levelsOf, lowStockAlerts } from "../apps/server/test/support/stock";
 import { expect, test } from "./support/fixtures";
-
-const button = (page, name) => page.getByRole("button", { name, exact: true });
-const box = (page, name) => page.getByRole("textbox", { name, exact: true });
-const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
+import { box, button, shown } from "./support/locators";
 
 async function recordOut(page, qty) {
   await button(page, "Out").click();
@@ -60,7 +57,7 @@ test("two jobs compete for one item, through to settling and buying", async ({
   await expect(box(offer, "Oak door")).toHaveValue("3");
   await box(offer, "Oak door").fill("9");
   await button(offer, "Record outs").click();
-  await expect(shown(offer, "Oak door: Only 4 available").first()).toBeVisible();
+  await expect(shown(offer, "Oak door: Only 4 available")).toBeVisible();
   await box(offer, "Oak door").fill("3");
   await button(offer, "Record outs").click();
   await expect(shown(page, "Balance 1")).toBeVisible();
