@@ -76,3 +76,18 @@ it("warns of a second confirmed version, and never offers to go back to the earl
   await owner.post(`/quotations/${first.id}/withdraw`);
   expect((await planOf(second)).rival).toBeNull();
 });
+
+it("doubts a measurement from before its line was first given a size", async () => {
+  const workshop = await aWorkshop();
+  const { owner, setTime } = workshop;
+  const quotation = await aConfirmedQuotation(owner, { lines: [SKYLIGHT] });
+  const tasks = [{ title: "Measure", assigneeId: owner.id, dueDate: "2027-01-20" }];
+  const project = await owner.post("/projects", { quotationId: quotation.id, tasks });
+  const size = { widthMm: 600, heightMm: 900 };
+  await report(owner, project.tasks[0], { measured: [{ lineId: project.lines[0].id, ...size }] });
+
+  setTime("2027-01-06T10:00:00Z");
+  const order = await aChangedOrder(owner, quotation.id, ([line]) => [{ ...line, ...size, widthMm: 800 }]);
+  const { lines } = await owner.patch(`/projects/${project.id}`, { quotationId: order.id });
+  expect(lines[0].measured).toEqual({ ...size, outdated: true });
+});

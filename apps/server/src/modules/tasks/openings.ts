@@ -30,7 +30,10 @@ const sizesOf = precompiled((db, { projectId }: { projectId: string }) =>
           .whereRef("line.id", "=", "size.lineId")
           .whereRef("old.id", "=", "size.lineId")
           .where(({ eb, ref }) =>
-            eb("old.widthMm", "!=", ref("line.widthMm")).or("old.heightMm", "!=", ref("line.heightMm")),
+            eb.or([
+              eb("old.widthMm", "is distinct from", ref("line.widthMm")),
+              eb("old.heightMm", "is distinct from", ref("line.heightMm")),
+            ]),
           ),
       ).as("resizedSince"),
     )
