@@ -43,6 +43,18 @@ describe("checking in", () => {
 });
 
 describe("checking out", () => {
+  it("closes the latest check-in after the time zone was set back a day", async () => {
+    const workshop = await aWorkshopWithFitter({ now: "2027-01-07T00:30:00Z" });
+    const { owner, finn, checkIn, checkOut, setTime } = workshop;
+    await checkIn("2027-01-07T00:10:00Z");
+    await checkOut();
+    await owner.patch("/settings", { timeZone: "America/Los_Angeles" });
+    setTime("2027-01-07T02:00:00Z");
+    await checkIn("2027-01-07T01:00:00Z");
+    expect((await finn.get("/attendance/today")).open).toMatchObject({ date: "2027-01-06" });
+    expect(await checkOut()).toMatchObject({ status: 200, body: { date: "2027-01-06" } });
+  });
+
   it("comes after the check-in, once, across midnight too", async () => {
     const { finn, checkIn, checkOut, setTime } = await aWorkshopWithFitter({ now: "2027-01-06T22:00:00Z" });
     expect(await checkOut()).toBeRefused(/after check-in/);

@@ -13,7 +13,7 @@ export function latestShift({ db, caller }: ReadContext, at: string): Promise<Ro
     .where("date", ">=", addDays(dayIn(at, caller.timeZone), -2))
     .where("checkIn", ">=", new Date(Date.parse(at) - DAY_MS).toISOString())
     .where("checkIn", "<=", at)
-    .orderBy("date", "desc")
+    .orderBy("checkIn", "desc")
     .executeTakeFirst();
 }
 
