@@ -9,8 +9,6 @@ import { fillWorkshop } from "./workshop";
 
 /** What the browser says when the test cuts its signal, or blocks its service worker. */
 const BY_THE_TEST = /net::ERR_FAILED|blocked by Playwright/;
-/** The toast library always asks for the phone's animation driver, and a browser says once that it has none. */
-const BY_THE_TOAST = /`useNativeDriver` is not supported/;
 
 test("the list of screens has every route", () => {
   const routes = readdirSync(new URL("../../apps/mobile/app", import.meta.url), { recursive: true })
@@ -32,7 +30,7 @@ for (const [group, screens] of Object.entries(SCREENS)) {
     const note = (found, when = "") => faults.push(...found.map((fault) => `${name}${when}: ${fault}`));
     page.on("console", (message) => {
       const text = message.text();
-      if (BY_THE_TEST.test(text) || BY_THE_TOAST.test(text)) return;
+      if (BY_THE_TEST.test(text)) return;
       if (["warning", "error"].includes(message.type())) note([text], " in the console");
     });
     const show = tourOf(page, workshop, ids);

@@ -3,36 +3,33 @@ import { createToastHook, ToastProvider } from "@gluestack-ui/toast";
 import { useEffect, type ReactElement, type ReactNode } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { create } from "zustand";
 import { useConnection } from "../services/connection";
 import { lift, radius, size, space, useColors } from "../theme";
 import { Txt } from "./Txt";
 
-type ToastTone = "success" | "danger";
+interface Content {
+  message: string;
+  tone: "success" | "danger";
+}
 
 const OFFLINE_BARS_HEIGHT = space.xxl + size.target;
 
-// Without a second wrapper the library never removes a toast.
-const useToast = createToastHook(View, View);
-/** The app has one, and on a phone so has each layer that covers it. */
-const hosts = new Set<ReturnType<typeof useToast>>();
+// Given a second wrapper, the library runs an animation that shows nothing and that browsers warn of.
+const useToast = createToastHook(View, null);
+const useLatest = create<{ count: number; content?: Content }>(() => ({ count: 0 }));
 
-export function showToast(message: string, tone: ToastTone = "success"): void {
-  for (const host of hosts) {
-    host.closeAll();
-    host.show({
-      placement: "top",
-      // The library's own timer would outlive the toast.
-      duration: null,
-      render: ({ id }) => <Toast message={message} tone={tone} onEnd={() => host.close(id)} />,
-    });
-  }
+export function showToast(message: string, tone: Content["tone"] = "success"): void {
+  useLatest.setState(({ count }) => ({ count: count + 1, content: { message, tone } }));
 }
 
-function Toast({ message, tone, onEnd }: { message: string; tone: ToastTone; onEnd(): void }): ReactElement {
+const endToast = (): void => useLatest.setState({ content: undefined });
+
+function Toast({ message, tone }: Content): ReactElement {
   useEffect(() => {
-    const timer = setTimeout(onEnd, tone === "danger" ? 6000 : 2500);
+    const timer = setTimeout(endToast, tone === "danger" ? 6000 : 2500);
     return () => clearTimeout(timer);
-  }, [tone, onEnd]);
+  }, [tone]);
   const backgroundColor = useColors()[tone];
   const { top } = useSafeAreaInsets();
   const { isOffline } = useConnection();
@@ -62,22 +59,26 @@ const styles = StyleSheet.create({
   },
 });
 
-function ToastLink(): null {
-  const toast = useToast();
+function ShowOnMount({ content }: { content: Content }): null {
+  const { show } = useToast();
   useEffect(() => {
-    hosts.add(toast);
-    return () => void hosts.delete(toast);
-  }, [toast]);
+    show({ placement: "top", duration: null, render: () => <Toast {...content} /> });
+  }, [show, content]);
   return null;
 }
 
+/** The app has one, and on a phone so has each layer that covers it. */
 export function ToastHost({ children }: { children: ReactNode }): ReactElement {
+  const { count, content } = useLatest();
   return (
     <OverlayProvider>
-      <ToastProvider>
-        <ToastLink />
-        {children}
-      </ToastProvider>
+      {children}
+      {/* The library removes a toast only after that animation, so each one goes with its provider. */}
+      {content && (
+        <ToastProvider key={count}>
+          <ShowOnMount content={content} />
+        </ToastProvider>
+      )}
     </OverlayProvider>
   );
 }
