@@ -1,4 +1,4 @@
-import { aDraft } from "../apps/server/test/support/quotations";
+import { aClient, aDraft } from "../apps/server/test/support/quotations";
 import { aJob } from "../apps/server/test/support/tasks";
 import { expect, test } from "./support/fixtures";
 import { box, button, shown } from "./support/locators";
@@ -58,4 +58,23 @@ test("the browser's Back button asks before it drops a sheet's typing", async ({
   await expect(page).toHaveURL(/tasks\/./);
   await page.evaluate("history.back()");
   await expect(page.getByRole("heading", { name: "My tasks" })).toBeVisible();
+});
+
+test("a form that is kept after the browser's Back button keeps its address", async ({ workshop, open }) => {
+  const client = await aClient(workshop.owner);
+  const page = await open(workshop.owner, "/clients");
+  await button(page, /Ada Byrne/).click();
+  await button(page, "Edit client").click();
+  await box(page, "Name").fill("Ada Byrne-Hall");
+  for (let tries = 0; tries < 3; tries++) {
+    await page.evaluate("history.back()");
+    await button(page, "Keep editing").click();
+    await expect(page).toHaveURL(workshop.urlOf(`/clients/${client.id}/edit`));
+  }
+  await expect(box(page, "Name")).toHaveValue("Ada Byrne-Hall");
+  await button(page, /^Save/).click();
+  await expect(page.getByRole("heading", { name: "Ada Byrne-Hall" })).toBeVisible();
+  await expect(page).toHaveURL(workshop.urlOf(`/clients/${client.id}`));
+  await expect(page.getByRole("alert")).toBeVisible();
+  await expect(page.getByRole("alert")).toBeHidden();
 });

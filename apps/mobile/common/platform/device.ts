@@ -11,5 +11,7 @@ export function askBeforeClosing(): () => void {
   return () => {};
 }
 
+export function undoBrowserBack(): void {}
+
 /** A touch does not say whether it is part of a double tap. */
 export const mayBeSecondTap = (_event: { nativeEvent: object }): boolean => true;

@@ -9,6 +9,9 @@ export function askBeforeClosing(): () => void {
   return () => window.removeEventListener("beforeunload", ask);
 }
 
+/** The browser's Back button has changed the address by the time that the app can refuse it. */
+export const undoBrowserBack = (): void => history.forward();
+
 /** A mouse counts its own clicks. Not every browser counts a finger's. */
 export const mayBeSecondTap = ({ nativeEvent }: { nativeEvent: object }): boolean =>
   (nativeEvent as UIEvent).detail > 1 || matchMedia("(pointer: coarse)").matches;

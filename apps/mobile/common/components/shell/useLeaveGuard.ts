@@ -2,7 +2,7 @@ import { usePreventRemove } from "@react-navigation/native";
 import { useNavigation } from "expo-router";
 import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { askBeforeClosing } from "../../platform/device";
+import { askBeforeClosing, undoBrowserBack } from "../../platform/device";
 import { ask } from "../Questions";
 
 /** Asks before leaving unsaved typing. Call the returned function just before navigating after a save. */
@@ -18,6 +18,8 @@ export function useLeaveGuard(hasUnsaved: boolean): () => void {
       danger: true,
     };
     if (released.current || (await ask(question))) navigation.dispatch(data.action);
+    // The router follows the browser's history with a reset.
+    else if (data.action.type === "RESET") undoBrowserBack();
   });
   useEffect(() => {
     if (!hasUnsaved) return;
