@@ -37,6 +37,7 @@ test("a draft written offline survives a restart, and goes up once though a repl
 
   await page.goto(workshop.urlOf(`/clients/${client.id}`));
   await expect(button(page, /Q-pending.*12\.50.*Waiting to send/)).toBeVisible();
+  await expect(button(page, "Archive client")).toBeVisible();
   await page.goto(workshop.urlOf("/quotations"));
   await page.getByRole("button", { name: /Ada Byrne.*12\.50.*Q-pending.*Waiting to send/ }).click();
   await expect(button(page, "Client: Ada Byrne")).toBeVisible();

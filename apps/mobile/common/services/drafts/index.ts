@@ -1,2 +1,3 @@
 export { discardDraft, draftAt, isUnsent, saveDraft, uploadDrafts, useDrafts } from "./current";
-export type { Draft, Origin, Revision } from "./draftBook";
+export { summaryOf } from "./summary";
+export type { Draft, Origin } from "./draftBook";

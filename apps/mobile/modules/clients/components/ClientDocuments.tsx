@@ -1,14 +1,15 @@
 import type { Invoice } from "@bqs/domain/invoices";
 import type { Project } from "@bqs/domain/projects";
-import { documentTotals, PENDING_NUMBER, type Quotation } from "@bqs/domain/quotations";
+import { PENDING_NUMBER, type Quotation } from "@bqs/domain/quotations";
 import { dayIn } from "@bqs/domain/common";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Card, Empty, NotLoaded, Pair, ShowMore, Tag, Txt, UnderlinedTabs } from "@/common/components";
 import { useBusiness, useFormats, useMay, useServerList } from "@/common/services";
-import { useDrafts } from "@/common/services/drafts";
+import { summaryOf } from "@/common/services/drafts";
 import type { Tone } from "@/common/theme";
+import { useUnsentDrafts } from "../hooks/useUnsentDrafts";
 
 const KINDS = ["quotations", "projects", "invoices"] as const;
 type Kind = (typeof KINDS)[number];
@@ -45,13 +46,15 @@ export function ClientDocuments({ clientId }: { clientId: string }): ReactElemen
   const [chosen, setChosen] = useState<Kind>("quotations");
   const isOwner = useMay("owner");
   const kind = isOwner ? chosen : "quotations";
-  const { drafts = [] } = useDrafts();
-  const onThisPhone = drafts.flatMap(({ id, base, unsent }): Listed[] => {
-    const input = unsent.at(-1)?.input;
-    if (base || input?.clientId !== clientId) return [];
-    const figure = money(documentTotals(input.lines, input.taxPct ?? 0).total);
-    return [{ id, title: PENDING_NUMBER, figure, date: t("quotations.drafts.waiting"), status: "draft" }];
-  });
+  const onThisPhone = useUnsentDrafts(clientId)
+    .filter(({ base }) => !base)
+    .map((draft): Listed => ({
+      id: draft.id,
+      title: PENDING_NUMBER,
+      figure: money(summaryOf(draft).total),
+      date: t(draft.refusal ? "quotations.drafts.refused" : "quotations.drafts.waiting"),
+      status: "draft",
+    }));
   return (
     <>
       {isOwner ? (

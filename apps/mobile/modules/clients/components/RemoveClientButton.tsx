@@ -4,14 +4,13 @@ import { useTranslation } from "react-i18next";
 import { ActionButton, ask, goBack } from "@/common/components";
 import { useWrite } from "@/common/services";
 import { changeClient, deleteClient } from "../hooks/useClients";
+import { useUnsentDrafts } from "../hooks/useUnsentDrafts";
 
 /** Deletes a client without documents, and archives any other. */
-export function RemoveClientButton({
-  client: { id, name, deletable },
-}: {
-  client: ClientDetail;
-}): ReactElement {
+export function RemoveClientButton({ client }: { client: ClientDetail }): ReactElement {
   const { t } = useTranslation();
+  const { id, name } = client;
+  const deletable = useUnsentDrafts(id).length === 0 && client.deletable;
   const remove = useWrite(() => (deletable ? deleteClient(id) : changeClient(id, { archived: true })), {
     done: t(deletable ? "clients.deleted" : "clients.archived"),
     onSuccess: () => goBack("/clients"),

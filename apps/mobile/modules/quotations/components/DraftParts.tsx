@@ -1,10 +1,10 @@
 /** How a draft that is only on this phone shows in the list and in the editor. */
-import { documentTotals, PENDING_NUMBER } from "@bqs/domain/quotations";
+import { PENDING_NUMBER } from "@bqs/domain/quotations";
 import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActionButton, ask, goBack, Notice, showToast, Tag } from "@/common/components";
-import { discardDraft, isUnsent, useDrafts, type Draft, type Revision } from "@/common/services/drafts";
+import { discardDraft, isUnsent, summaryOf, useDrafts, type Draft } from "@/common/services/drafts";
 import { QuotationCard } from "./QuotationCard";
 
 export function DraftTag({ draft }: { draft: Draft }): ReactElement {
@@ -18,14 +18,14 @@ export function DraftTag({ draft }: { draft: Draft }): ReactElement {
 
 /** `number` is that of the quotation which it edits. */
 export function DraftRow({ draft, number }: { draft: Draft; number?: string | null }): ReactElement {
-  const { input, clientName } = draft.unsent.at(-1) as Revision;
+  const { clientName, lineCount, total } = summaryOf(draft);
   return (
     <QuotationCard
       edge={draft.refusal ? "danger" : "warning"}
       clientName={clientName}
       number={number ?? PENDING_NUMBER}
-      lineCount={input.lines.length}
-      total={documentTotals(input.lines, input.taxPct ?? 0).total}
+      lineCount={lineCount}
+      total={total}
       tags={<DraftTag draft={draft} />}
       remark={draft.refusal}
       onPress={() => router.push(`/quotations/${draft.id}`)}
