@@ -1,4 +1,6 @@
+import sharp from "sharp";
 import { expect, test } from "./support/fixtures";
+import { button } from "./support/locators";
 
 test.skip(Boolean(process.env.APP_URL), "This is about the web build, not the dev server.");
 
@@ -26,4 +28,16 @@ test("a link straight to a screen opens it", async ({ open, workshop: { owner } 
   const item = await owner.post("/stock-items", { name: "Oak door", category: "door" });
   const page = await open(owner, `/stock/${item.id}`);
   await expect(page.getByText("Oak door").first()).toBeVisible();
+});
+
+test("dark mode stays dark while a screen's code is on its way", async ({ open, workshop: { owner } }) => {
+  await owner.post("/stock-items", { name: "Oak door", category: "door" });
+  const page = await open(owner, "/stock");
+  await page.emulateMedia({ colorScheme: "dark" });
+  await expect(button(page, /Oak door/)).toBeVisible();
+  await page.route("**/*.js", () => {});
+  await button(page, /Oak door/).click();
+  await expect(button(page, /Oak door/)).toBeHidden();
+  const { dominant } = await sharp(await page.screenshot()).stats();
+  expect(Math.max(dominant.r, dominant.g, dominant.b)).toBeLessThan(64);
 });

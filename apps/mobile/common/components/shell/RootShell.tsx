@@ -1,3 +1,4 @@
+import { DefaultTheme, ThemeProvider } from "@react-navigation/native";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { useFonts } from "expo-font";
 import { SplashScreen, Stack } from "expo-router";
@@ -34,14 +35,17 @@ export function RootShell(): ReactNode {
       <ToastHost>
         <StatusBar style="auto" />
         <SafeAreaView edges={["top", "left", "right"]} style={{ flex: 1, backgroundColor: page }}>
-          <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }}>
-            <Stack.Protected guard={token !== null}>
-              <Stack.Screen name="(signed-in)" />
-            </Stack.Protected>
-            <Stack.Protected guard={token === null}>
-              <Stack.Screen name="(signed-out)" />
-            </Stack.Protected>
-          </Stack>
+          {/* Every navigator shows this behind a screen that is still loading. */}
+          <ThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }}>
+            <Stack screenOptions={{ headerShown: false }}>
+              <Stack.Protected guard={token !== null}>
+                <Stack.Screen name="(signed-in)" />
+              </Stack.Protected>
+              <Stack.Protected guard={token === null}>
+                <Stack.Screen name="(signed-out)" />
+              </Stack.Protected>
+            </Stack>
+          </ThemeProvider>
         </SafeAreaView>
         <QuestionHost />
       </ToastHost>

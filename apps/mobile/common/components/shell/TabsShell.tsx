@@ -13,7 +13,7 @@ export function TabsShell({ bell }: { bell: ReactNode }): ReactElement {
       <TopBar bell={bell} />
       <Tabs
         backBehavior="history"
-        screenOptions={{ headerShown: false, sceneStyle: { backgroundColor } }}
+        screenOptions={{ headerShown: false }}
         screenLayout={gateByRole}
         tabBar={(props) => <TabStrip {...props} />}
       />
