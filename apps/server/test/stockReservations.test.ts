@@ -33,6 +33,26 @@ describe("reservations", () => {
     expect((await levelsOf(owner, item)).free).toBe(1);
   });
 
+  it("serves the older of two equals first and an undated project last, and names the short on Home", async () => {
+    const { owner } = await aWorkshop();
+    const door = await anItem(owner, { qty: 2.5 });
+    const handle = await anItem(owner, { name: "Handle", qty: 4 });
+    const needs = [door, handle].map((item) => [item, 2]);
+    const undated = await aJobNeeding(owner, needs);
+    await owner.patch(`/tasks/${(await owner.get(undated.path)).tasks[0].id}`, { archived: true });
+    const [older, newer] = [await aJobNeeding(owner, needs), await aJobNeeding(owner, needs)];
+    const shortOnHome = async () => (await owner.get("/home")).projects.short;
+
+    expect((await levelsOf(owner, door)).reservations).toMatchObject([
+      { projectId: older.id, remaining: 2, short: 0 },
+      { projectId: newer.id, remaining: 2, short: 1.5 },
+      { projectId: undated.id, remaining: 2, short: 2 },
+    ]);
+    expect(await shortOnHome()).toMatchObject({ count: 2, items: [{ id: undated.id }, { id: newer.id }] });
+    await moveStock(owner, door, "in", 1.5);
+    expect(await shortOnHome()).toEqual({ count: 1, items: [{ id: undated.id, title: "Job" }] });
+  });
+
   it("brings an archived item back when a project reserves it", async () => {
     const { owner } = await aWorkshop();
     const item = await anItem(owner, { qty: 1 });

@@ -26,33 +26,6 @@ export function onlyAvailable(onHand: number): string {
   return `Only ${onHand} available`;
 }
 
-export interface Claim {
-  /** Ids sort oldest first. */
-  projectId: string;
-  completed: boolean;
-  lastDueDate: string | null;
-  remaining: number;
-}
-
-const turnOf = ({ completed, lastDueDate, projectId }: Claim): string =>
-  `${completed ? 0 : 1} ${lastDueDate ?? "9999-99-99"} ${projectId}`;
-
-/** Shares what is on hand among projects: completed ones, then the soonest due, then the oldest. */
-export function shareOut<Given extends Claim>(
-  onHand: number,
-  claims: readonly Given[],
-): (Given & { short: number })[] {
-  let left = onHand;
-  return claims
-    .map((claim) => ({ claim, turn: turnOf(claim) }))
-    .sort((first, second) => (first.turn < second.turn ? -1 : 1))
-    .map(({ claim }) => {
-      const short = lacking(claim.remaining, left);
-      left = lacking(left, claim.remaining);
-      return Object.assign({ short }, claim);
-    });
-}
-
 /** The quantity per item, leaving out lines that name none. */
 export function sumByItem(lines: readonly { itemId?: string | null; qty: number }[]): Map<string, number> {
   const sums = new Map<string, number>();

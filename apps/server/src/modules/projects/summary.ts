@@ -40,8 +40,7 @@ const someProject = precompiled((db, { businessId }: { businessId: string }) =>
   db.selectFrom("projects").select("id").where("businessId", "=", businessId).limit(1),
 );
 
-export async function projectSummary(context: ReadContext): Promise<ProjectOverview> {
-  const { db, caller } = context;
+export async function projectSummary({ db, caller }: ReadContext): Promise<ProjectOverview> {
   const { count, items } = firstFew(await toPlan(db, caller));
   return {
     toPlan: {
@@ -49,7 +48,7 @@ export async function projectSummary(context: ReadContext): Promise<ProjectOverv
       items: items.map((quotation) => ({ ...quotation, total: Money.fromSteps(quotation.total) })),
     },
     toSettle: firstFew(await unsettled(db, caller)),
-    short: firstFew(await shortProjects(context)),
+    short: firstFew(await shortProjects(db, caller)),
     any: (await someProject(db, caller)).length > 0,
   };
 }

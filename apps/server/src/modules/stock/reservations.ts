@@ -1,6 +1,6 @@
 import { Quantity } from "@bqs/domain/common";
-import { shareOut, type Claim, type Reservation } from "@bqs/domain/stock";
-import { sql, type InferResult, type SqlBool } from "kysely";
+import type { Reservation } from "@bqs/domain/stock";
+import { sql, type SqlBool } from "kysely";
 import type { ReadContext, WriteContext } from "../../common/context";
 import { precompiled } from "../../common/database/precompiled";
 import { updateRow } from "../../common/database/rows";
@@ -51,50 +51,43 @@ export async function refreshReserved({ db, changed }: WriteContext, projectId: 
   changed("stock-items");
 }
 
+/**
+ * How far a claim, with those served before it, goes past what is on hand. Completed projects are
+ * served first, then the soonest due, then the oldest.
+ */
+const beyondStock = sql<number>`sum(remaining) over (partition by "itemId"
+  order by status != 'completed', "lastDueDate" nulls last, "projectId" rows unbounded preceding) - qty`;
+
 const claimRows = (db: Db) =>
   db
     .selectFrom("stockItems")
     .innerJoin("projectMaterials", "projectMaterials.itemId", "stockItems.id")
     .innerJoin("projects", "projects.id", "projectMaterials.projectId")
-    .select(["projectId", "itemId", "title", "status", "lastDueDate", "qty", "remaining"])
+    .select(["projectId", "title", "remaining", beyondStock.as("beyond")])
     .where(isClaim);
 
-type ItemReservation = Reservation & { itemId: string };
-
-/** Each item's reservations, in the order in which they are served. */
-function shareAmong(rows: InferResult<ReturnType<typeof claimRows>>): ItemReservation[] {
-  const items = new Map<string, { onHand: number; claims: (Claim & { itemId: string; title: string })[] }>();
-  for (const { projectId, itemId, title, status, lastDueDate, qty, remaining } of rows) {
-    const item = items.get(itemId) ?? { onHand: Quantity.fromSteps(qty), claims: [] };
-    const completed = status === "completed";
-    item.claims.push({
-      projectId,
-      itemId,
-      title,
-      lastDueDate,
-      completed,
-      remaining: Quantity.fromSteps(remaining),
-    });
-    items.set(itemId, item);
-  }
-  return [...items.values()].flatMap(({ onHand, claims }) => shareOut(onHand, claims));
-}
-
 const claimsOn = precompiled((db, { itemId }: { itemId: string }) =>
-  claimRows(db).where("itemId", "=", itemId),
+  claimRows(db).where("itemId", "=", itemId).orderBy("beyond"),
 );
 
-export async function reservationsOn({ db }: ReadContext, itemId: string): Promise<ItemReservation[]> {
-  return shareAmong(await claimsOn(db, { itemId }));
+/** In the order in which they are served. */
+export async function reservationsOn({ db }: ReadContext, itemId: string): Promise<Reservation[]> {
+  return (await claimsOn(db, { itemId })).map(({ projectId, title, remaining, beyond }) => ({
+    projectId,
+    title,
+    remaining: Quantity.fromSteps(remaining),
+    short: Quantity.fromSteps(Math.min(remaining, Math.max(0, beyond))),
+  }));
 }
-
-const claimsOnShortItems = precompiled((db, { businessId }: { businessId: string }) =>
-  claimRows(db).where("stockItems.businessId", "=", businessId).where(LEVELS.short),
-);
 
 /** The projects that lack some material, oldest first. */
-export async function shortProjects({ db, caller }: ReadContext): Promise<{ id: string; title: string }[]> {
-  const lacking = shareAmong(await claimsOnShortItems(db, caller)).filter(({ short }) => short > 0);
-  const titles = new Map(lacking.map(({ projectId, title }) => [projectId, title]));
-  return [...titles].map(([id, title]) => ({ id, title })).sort((one, other) => (one.id < other.id ? -1 : 1));
-}
+export const shortProjects = precompiled((db, { businessId }: { businessId: string }) =>
+  db
+    .selectFrom(
+      claimRows(db).where("stockItems.businessId", "=", businessId).where(LEVELS.short).as("claims"),
+    )
+    .select(["projectId as id", "title"])
+    .distinct()
+    .where("beyond", ">", 0)
+    .orderBy("id"),
+);
