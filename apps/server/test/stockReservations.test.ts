@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import { describe, expect, it, vi } from "vitest";
 import { listenAs } from "./support/live";
+import { aConfirmedQuotation } from "./support/quotations";
 import { aServer, aWorkshop } from "./support/server";
 import { aJobNeeding, anItem, levelsOf, lowStockAlerts, moveStock } from "./support/stock";
 
@@ -51,6 +52,21 @@ describe("reservations", () => {
     expect(await shortOnHome()).toMatchObject({ count: 2, items: [{ id: undated.id }, { id: newer.id }] });
     await moveStock(owner, door, "in", 1.5);
     expect(await shortOnHome()).toEqual({ count: 1, items: [{ id: undated.id, title: "Job" }] });
+  });
+
+  it("plans nothing for a quoted item that was deleted", async () => {
+    const { owner } = await aWorkshop();
+    const [door, handle] = [await anItem(owner, { qty: 5 }), await anItem(owner, { name: "Handle" })];
+    const lines = [door, handle].map(({ id, name }) => ({
+      itemId: id,
+      description: name,
+      qty: 2,
+      unitPrice: 1,
+    }));
+    const quotation = await aConfirmedQuotation(owner, { lines });
+    expect((await owner.send("DELETE", `/stock-items/${handle.id}`)).status).toBe(204);
+    const { materials } = await owner.post("/projects", { quotationId: quotation.id });
+    expect(materials).toMatchObject([{ itemId: door.id, planned: 2 }]);
   });
 
   it("brings an archived item back when a project reserves it", async () => {

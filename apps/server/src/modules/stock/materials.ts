@@ -7,6 +7,7 @@ import {
   type Material,
   type PlannedMaterial,
 } from "@bqs/domain/stock";
+import { sql } from "kysely";
 import type { ReadContext, WriteContext } from "../../common/context";
 import { precompiled } from "../../common/database/precompiled";
 import { notFound } from "../../common/errors";
@@ -67,9 +68,7 @@ export async function followChangedOrder(
     ...oldLines.map(({ itemId, qty }) => ({ itemId, qty: -qty })),
     ...newLines,
   ]);
-  // A quoted item may have been deleted since.
-  const items = await itemsAmong(context, [...plan.keys()]);
-  const materials = items.map(({ id }) => ({ itemId: id, planned: Math.max(0, plan.get(id) ?? 0) }));
+  const materials = [...plan].map(([itemId, qty]) => ({ itemId, planned: Math.max(0, qty) }));
   await storePlan(context, projectId, materials);
 }
 
@@ -102,11 +101,13 @@ const clearPlan = precompiled((db, { projectId }: { projectId: string }) =>
   db.updateTable("projectMaterials").set({ planned: 0 }).where("projectId", "=", projectId),
 );
 
+/** Stores nothing for a quoted item that has been deleted since. */
 const storePlanned = precompiled(
   (db, { projectId, itemId, planned }: PlannedMaterial & { projectId: string }) =>
     db
       .insertInto("projectMaterials")
-      .values({ projectId, itemId, planned, issued: 0, remaining: 0 })
+      .columns(["projectId", "itemId", "planned", "issued", "remaining"])
+      .expression(sql`select ${projectId}, id, ${planned}, 0, 0 from "stockItems" where id = ${itemId}`)
       .onConflict((clash) => clash.columns(["projectId", "itemId"]).doUpdateSet({ planned })),
 );
 
