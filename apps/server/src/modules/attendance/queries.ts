@@ -35,7 +35,7 @@ async function* eachStatus(
   const { calendars, names } = await readCalendars(context, filter);
   if (calendars.size === 0) return;
   for (let to = filter.to, span = Math.ceil(expected / calendars.size); to >= filter.from; span *= 2) {
-    const from = daysBetween(filter.from, to) > span ? addDays(to, -span) : filter.from;
+    const from = daysBetween(filter.from, to) >= span ? addDays(to, 1 - span) : filter.from;
     const rows = await readRecords(context, { ...filter, from, to });
     const records = new Map(rows.map((row) => [attendanceId(row.userId, row.date), row]));
     for (const date of eachDay(from, to).reverse()) {
@@ -106,7 +106,7 @@ export async function listAttendance(
   if (!isDay(lastDate)) throw invalid("cursor", "Cursor is not one that this list gave out.");
   const filter = { from, to: lastDate < to ? lastDate : to, userId, q: query.q };
   const rest: AttendanceDay[] = [];
-  for await (const days of eachStatus(context, filter, query.limit)) {
+  for await (const days of eachStatus(context, filter, query.limit + 1)) {
     rest.push(...days.filter((day) => day.date < lastDate || day.userId > lastUserId));
     if (rest.length > query.limit) break;
   }
